@@ -1,0 +1,17 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import type { SqlConnection } from '@/lib/ports/database';
+
+const DATABASE_NAME = 'fieldquill.db';
+
+// expo-sqlite's transaction helpers are not used: they lose work when calls overlap.
+export async function openSqliteConnection(): Promise<SqlConnection> {
+  const database = await openDatabaseAsync(DATABASE_NAME);
+  return {
+    execute: (sql) => database.execAsync(sql),
+    async run(sql, parameters) {
+      await database.runAsync(sql, parameters);
+    },
+    query: (sql, parameters = []) => database.getAllAsync(sql, parameters),
+  };
+}
