@@ -1,0 +1,7 @@
+import { router } from 'expo-router';
+
+/** A screen that a link opened has no history, so it goes to the Forms tab. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
