@@ -1,0 +1,1 @@
+export { TemplateListScreen as default } from '@/components/template-list/TemplateListScreen';

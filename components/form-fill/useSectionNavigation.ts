@@ -1,0 +1,54 @@
+import { useCallback, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { getEvaluation } from '@/lib/domain/form/evaluateForm';
+
+import { useFormSelector } from './sessionContext';
+
+/** A section to show, and optionally a field in it to scroll to. */
+export type NavigationTarget = { sectionIndex: number; key?: string; rowId?: string | null };
+
+export type SectionNavigation = {
+  target: NavigationTarget;
+  /** The template indexes of the sections that no condition hides. */
+  visibleIndexes: number[];
+  /** The index in `visibleIndexes` of the current section. */
+  position: number;
+  hasPrevious: boolean;
+  hasNext: boolean;
+  goTo: (target: NavigationTarget) => void;
+  moveBy: (offset: number) => void;
+};
+
+export function useSectionNavigation(): SectionNavigation {
+  const visibleIndexes = useFormSelector((form) =>
+    getEvaluation(form).sections.map(({ sectionIndex }) => sectionIndex)
+  );
+  const [target, setTarget] = useState<NavigationTarget>({ sectionIndex: 0 });
+  // If the target section is hidden, the nearest visible section before it is current.
+  const position = Math.max(
+    0,
+    visibleIndexes.findLastIndex((index) => index <= target.sectionIndex)
+  );
+
+  const goTo = useCallback(({ sectionIndex, key, rowId }: NavigationTarget) => {
+    // The native pager keeps the focus on a page that was left.
+    Keyboard.dismiss();
+    setTarget({ sectionIndex, key, rowId });
+  }, []);
+
+  function moveBy(offset: number): void {
+    const sectionIndex = visibleIndexes[position + offset];
+    if (sectionIndex !== undefined) goTo({ sectionIndex });
+  }
+
+  return {
+    target,
+    visibleIndexes,
+    position,
+    hasPrevious: position > 0,
+    hasNext: position < visibleIndexes.length - 1,
+    goTo,
+    moveBy,
+  };
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useServices } from '@/components/app/contexts';
+import { FormStatusChips } from '@/components/form-common/FormStatusChips';
+import { RowCard } from '@/components/ui/Card';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACING } from '@/constants/layout';
+import { formatRecentInstant } from '@/lib/domain/dates';
+import type { FormSummary } from '@/lib/domain/form/form';
+
+type FormCardProps = { form: FormSummary; onPress: () => void };
+
+export function FormCard({ form, onPress }: FormCardProps): ReactElement {
+  const { locale, getCurrentTime } = useServices();
+  return (
+    <RowCard>
+      <Touchable onPress={onPress} style={styles.content}>
+        <IconBadge icon={`${form.templateIcon}-outline`} />
+        <View style={layoutStyles.fill}>
+          <Text variant="rowTitle" numberOfLines={2}>
+            {form.title}
+          </Text>
+          <Text variant="caption" color="mutedText" numberOfLines={1}>
+            {form.templateName}
+          </Text>
+          <View style={[layoutStyles.row, styles.statusRow]}>
+            <FormStatusChips
+              status={form.status}
+              missingCount={form.missingRequiredCount}
+              flaggedCount={form.flaggedCount}
+            />
+            <Text variant="caption" color="mutedText">
+              {formatRecentInstant(form.createdAt, getCurrentTime(), locale)}
+            </Text>
+          </View>
+        </View>
+      </Touchable>
+    </RowCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  statusRow: { justifyContent: 'space-between', marginTop: SPACING.sm },
+});

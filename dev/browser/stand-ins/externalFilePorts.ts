@@ -1,0 +1,1 @@
+export { externalFilePorts } from '@/lib/adapters/externalFilePorts';

@@ -1,0 +1,54 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import type { Browser } from 'playwright-core';
+
+import { getChromiumPath } from './chromium';
+import { requireNodeModule } from './requireNodeModule';
+import { addPageMarginRule, type PdfFontWeight, type PdfPrinter } from '../../lib/ports/printing';
+
+const FONT_FILE_NAMES: Record<PdfFontWeight, string> = {
+  regular: 'Nunito-Regular.ttf',
+  bold: 'Nunito-Bold.ttf',
+};
+const POINTS_PER_INCH = 72;
+
+let browserPromise: Promise<Browser> | undefined;
+
+async function launchBrowser(): Promise<Browser> {
+  const { chromium }: typeof import('playwright-core') = requireNodeModule('playwright-core');
+  const browser = await chromium.launch({ executablePath: getChromiumPath() });
+  browser.on('disconnected', () => (browserPromise = undefined));
+  return browser;
+}
+
+function getBrowser(): Promise<Browser> {
+  browserPromise ??= launchBrowser().catch((error: unknown) => {
+    browserPromise = undefined;
+    throw error;
+  });
+  return browserPromise;
+}
+
+/** Ends the shared browser process, if a print has started it. */
+export async function closeChromium(): Promise<void> {
+  await (await browserPromise)?.close();
+}
+
+/** Prints as Android's WebView does, with JavaScript and the network off. */
+export const chromiumPrinter: PdfPrinter = {
+  async printHtml(request) {
+    const page = await (await getBrowser()).newPage({ javaScriptEnabled: false, offline: true });
+    try {
+      await page.setContent(addPageMarginRule(request));
+      const pdf = await page.pdf({
+        width: `${request.width / POINTS_PER_INCH}in`,
+        height: `${request.height / POINTS_PER_INCH}in`,
+      });
+      return new Uint8Array(pdf);
+    } finally {
+      await page.close();
+    }
+  },
+  readFontBase64: (weight) =>
+    readFile(path.join(__dirname, '../../assets/fonts', FONT_FILE_NAMES[weight]), 'base64'),
+};
