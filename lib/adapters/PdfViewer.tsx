@@ -2,11 +2,15 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Pdf from 'react-native-pdf';
 
-import type { PdfViewerProps } from '@/lib/ports/printing';
+import { SPACING } from '@/constants/layout';
+import { MAX_PDF_SCALE, type PdfViewerProps } from '@/lib/ports/printing';
+
+const FIT_WIDTH_POLICY = 0;
 
 // Memoized because Android redraws the document after each prop update.
 export const PdfViewer = memo(function PdfViewer({
   uri,
+  scale,
   onPageChange,
   onError,
 }: PdfViewerProps): ReactElement {
@@ -15,8 +19,10 @@ export const PdfViewer = memo(function PdfViewer({
       key={uri}
       source={{ uri }}
       style={styles.viewer}
-      fitPolicy={0}
-      spacing={12}
+      fitPolicy={FIT_WIDTH_POLICY}
+      scale={scale}
+      maxScale={MAX_PDF_SCALE}
+      spacing={SPACING.md}
       onPageChanged={(pageNumber) => onPageChange(pageNumber)}
       onError={onError}
     />

@@ -23,8 +23,12 @@ export function addPageMarginRule({ html, marginTop, marginBottom }: PrintReques
   );
 }
 
+export const MAX_PDF_SCALE = 4;
+
 export type PdfViewerProps = {
   uri: string;
+  /** From 1, which fits the page width, to `MAX_PDF_SCALE`. A pinch overrides it until it changes. */
+  scale: number;
   /** `pageNumber` starts at 1. */
   onPageChange: (pageNumber: number) => void;
   onError: (error: unknown) => void;

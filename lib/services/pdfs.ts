@@ -1,5 +1,6 @@
 import { findPdfDocument, replacePdfDocument } from '@/lib/database/pdfRepository';
 import { readSettings } from '@/lib/database/settingsRepository';
+import { createTaskQueue } from '@/lib/domain/concurrency';
 import type { Form } from '@/lib/domain/form/form';
 import { isPdfStale, type PdfDocument } from '@/lib/domain/pdfDocument';
 import { renderPdf } from '@/lib/pdf/renderPdf';
@@ -9,6 +10,11 @@ import { loadForm } from './forms';
 import { deleteUnreferencedFiles, runWithFileRollback } from './storedFiles';
 
 export type FormWithPdf = { form: Form; pdfDocument: PdfDocument | null; isStale: boolean };
+
+const PREVIEW_DIRECTORY = 'pdf-preview';
+
+// Generations run one at a time, so that a slow one cannot replace the result of a later one.
+const enqueueGeneration = createTaskQueue();
 
 /** A PDF whose file is missing counts as no PDF. */
 export async function loadFormWithPdf(
@@ -26,8 +32,7 @@ export async function loadFormWithPdf(
   return { form, pdfDocument, isStale: isPdfStale(form, pdfDocument, settings) };
 }
 
-/** Replaces the form's PDF. If any step fails, the previous PDF remains. */
-export async function generatePdf(context: ServiceContext, formId: string): Promise<PdfDocument> {
+async function renderAndStorePdf(context: ServiceContext, formId: string): Promise<PdfDocument> {
   const form = await loadForm(context, formId);
   const settings = await context.database.read(readSettings);
   const { bytes, pageCount } = await renderPdf(context, form, settings);
@@ -52,11 +57,31 @@ export async function generatePdf(context: ServiceContext, formId: string): Prom
   });
 }
 
+/** Replaces the form's PDF. If any step fails, the previous PDF remains. */
+export function generatePdf(context: ServiceContext, formId: string): Promise<PdfDocument> {
+  return enqueueGeneration(() => renderAndStorePdf(context, formId));
+}
+
 /** Returns the stored PDF, after generating it if it is missing or stale. */
-export async function ensureCurrentPdf(
+export function ensureCurrentPdf(context: ServiceContext, formId: string): Promise<PdfDocument> {
+  return enqueueGeneration(async () => {
+    const { pdfDocument, isStale } = await loadFormWithPdf(context, formId);
+    return pdfDocument && !isStale ? pdfDocument : renderAndStorePdf(context, formId);
+  });
+}
+
+/** Prints a form that is not stored to a cache file, which the next call deletes. */
+export function generateTemporaryPdf(
   context: ServiceContext,
-  formId: string
-): Promise<PdfDocument> {
-  const { pdfDocument, isStale } = await loadFormWithPdf(context, formId);
-  return pdfDocument && !isStale ? pdfDocument : generatePdf(context, formId);
+  form: Form
+): Promise<{ uri: string; pageCount: number }> {
+  return enqueueGeneration(async () => {
+    const settings = await context.database.read(readSettings);
+    const { bytes, pageCount } = await renderPdf(context, form, settings);
+    // The viewer reloads only when the URI changes, so each file has a new name.
+    const path = `${PREVIEW_DIRECTORY}/${context.createId()}.pdf`;
+    await context.cacheFiles.deleteDirectory(PREVIEW_DIRECTORY);
+    await context.cacheFiles.writeFile(path, bytes);
+    return { uri: context.cacheFiles.getUri(path), pageCount };
+  });
 }
