@@ -10,16 +10,31 @@ import { Text } from './Text';
 import { useColors } from './theme';
 import { useAnnouncement } from './useAnnouncement';
 
-type DialogProps = { title: string; message?: string; onClose: () => void; children: ReactNode };
+type DialogProps = {
+  title: string;
+  message?: string;
+  /** Ignores a tap outside the dialog. */
+  isBackdropDisabled?: boolean;
+  onClose: () => void;
+  children: ReactNode;
+};
 
 /** Open while it is mounted. For a question with buttons, call `showDialog` instead. */
-export function Dialog({ title, message, onClose, children }: DialogProps): ReactElement {
+export function Dialog({
+  title,
+  message,
+  isBackdropDisabled,
+  onClose,
+  children,
+}: DialogProps): ReactElement {
   const colors = useColors();
   useAnnouncement(title);
   return (
     <Overlay label={title} onClose={onClose}>
       <PaperDialog
         visible
+        dismissable={!isBackdropDisabled}
+        dismissableBackButton
         onDismiss={onClose}
         style={[styles.dialog, { backgroundColor: colors.bar, borderColor: colors.outline }]}
       >

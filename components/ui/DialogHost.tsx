@@ -4,11 +4,12 @@ import { useDialogStore } from '@/store/dialogStore';
 
 import { Button } from './Button';
 import { Dialog } from './Dialog';
+import { ProgressDialog } from './ProgressDialog';
 
-/** Renders the dialog that `showDialog` opened. */
-export function DialogHost(): ReactElement | null {
+/** Renders the dialog that `showDialog` or `runWithProgress` opened. */
+export function DialogHost(): ReactElement {
   const dialog = useDialogStore((state) => state.dialog);
-  if (!dialog) return null;
+  if (!dialog) return <ProgressDialog />;
   const { title, message, choices, cancelLabel = 'Cancel', close } = dialog;
   return (
     <Dialog title={title} message={message} onClose={() => close(null)}>

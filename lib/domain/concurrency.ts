@@ -26,3 +26,11 @@ export async function applyTimeout<Result>(
     clearTimeout(timer);
   }
 }
+
+/** Lets pending renders and touches run. Awaiting a promise alone does not. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/** How the caller of a long use case follows and cancels it. */
+export type ProgressOptions = { onProgress?: (doneCount: number) => void; signal?: AbortSignal };
