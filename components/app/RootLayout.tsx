@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { useSharingLifecycle } from '@/components/sharing/useSharingLifecycle';
 import { DialogHost } from '@/components/ui/DialogHost';
 import { OverlayHost } from '@/components/ui/Overlay';
 import { ThemeProvider } from '@/components/ui/ThemeProvider';
@@ -21,6 +22,7 @@ void preventAutoHideAsync();
 export function RootLayout(): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
   const startup = useStartup();
+  useSharingLifecycle(startup.status === 'ready' ? startup.context : null);
 
   // After a font error the app continues with the system font.
   if (startup.status === 'loading' || !(areFontsLoaded || fontError)) return null;

@@ -7,11 +7,13 @@ import { useAction } from '@/components/app/useAction';
 import { deleteFormAfterConfirmation } from '@/components/form-common/deleteFormAfterConfirmation';
 import { describeSkippedItems } from '@/components/form-common/describeSkippedItems';
 import { RenameSheet } from '@/components/form-common/RenameSheet';
+import { useShareAction } from '@/components/sharing/useShareAction';
 import { IconButton } from '@/components/ui/IconButton';
 import { MenuButton } from '@/components/ui/MenuButton';
 import type { Form } from '@/lib/domain/form/form';
 import { renameForm, reopenForm } from '@/lib/domain/form/formLifecycle';
 import { duplicateForm, updateStoredForm } from '@/lib/services/forms';
+import { prepareFormFile } from '@/lib/services/sharedFiles';
 import { showToast } from '@/store/toastStore';
 
 /** The header buttons of Form detail. */
@@ -24,6 +26,7 @@ export function DetailActions({ form }: { form: Form }): ReactElement {
       await updateStoredForm(context, form.id, (stored) => reopenForm(context, stored));
     router.replace(`/form/${form.id}/fill`);
   });
+  const share = useShareAction('shareForm', () => prepareFormFile(context, form.id));
   const duplicate = useAction('duplicateForm', async () => {
     const { form: copy, skippedCount } = await duplicateForm(context, form.id);
     router.replace(`/form/${copy.id}/fill`);
@@ -40,6 +43,12 @@ export function DetailActions({ form }: { form: Form }): ReactElement {
         label="More actions"
         title={form.title}
         items={[
+          {
+            label: 'Share form',
+            icon: 'share-outline',
+            isDisabled: share.isRunning,
+            onPress: share.run,
+          },
           { label: 'Rename', icon: 'text-outline', onPress: () => setIsRenaming(true) },
           { label: 'Duplicate', icon: 'copy-outline', onPress: duplicate.run },
           { label: 'Delete', icon: 'trash-outline', isDestructive: true, onPress: remove.run },

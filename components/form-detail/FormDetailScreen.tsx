@@ -7,6 +7,7 @@ import { QueryFallbackScreen } from '@/components/app/QueryFallback';
 import { useAction } from '@/components/app/useAction';
 import { StalePdfBanner } from '@/components/form-common/StalePdfBanner';
 import { useFormWithPdf } from '@/components/form-common/useFormWithPdf';
+import { useShareAction } from '@/components/sharing/useShareAction';
 import { Button } from '@/components/ui/Button';
 import { CardSegment } from '@/components/ui/Card';
 import { ActionBar } from '@/components/ui/FloatingBar';
@@ -17,6 +18,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenList } from '@/components/ui/ScreenList';
 import { getEvaluation } from '@/lib/domain/form/evaluateForm';
 import { ensureCurrentPdf, type FormWithPdf } from '@/lib/services/pdfs';
+import { preparePdfFile } from '@/lib/services/sharedFiles';
 
 import { AnswerSummary } from './AnswerSummary';
 import { DetailActions } from './DetailActions';
@@ -40,6 +42,7 @@ function FormDetail({ form, pdfDocument, isStale }: FormWithPdf): ReactElement {
     await ensureCurrentPdf(context, form.id);
     if (navigation.isFocused()) openPdf();
   });
+  const sharePdf = useShareAction('sharePdf', () => preparePdfFile(context, form.id));
 
   return (
     <Screen
@@ -47,11 +50,19 @@ function FormDetail({ form, pdfDocument, isStale }: FormWithPdf): ReactElement {
       footer={
         <ActionBar>
           <Button
+            variant="tonal"
             icon="document-text-outline"
             label="Make PDF"
             style={layoutStyles.fill}
             isBusy={makePdf.isRunning}
             onPress={makePdf.run}
+          />
+          <Button
+            icon="share-outline"
+            label="Share PDF"
+            style={layoutStyles.fill}
+            isBusy={sharePdf.isRunning}
+            onPress={sharePdf.run}
           />
         </ActionBar>
       }

@@ -1,9 +1,11 @@
 import { registerRootComponent } from 'expo';
 
 import { App } from '@/App';
+import { FakeBilling } from '@/dev/FakeBilling';
 import { nativeDevice } from '@/lib/adapters/nativeDevice';
 import { nativeViews } from '@/lib/adapters/nativeViews';
 
-const dependencies = { device: nativeDevice, views: nativeViews };
+const billing = new FakeBilling(nativeDevice.getCurrentTime);
+const dependencies = { device: { ...nativeDevice, billing }, views: nativeViews };
 
 registerRootComponent(() => <App dependencies={dependencies} />);

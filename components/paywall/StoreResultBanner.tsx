@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { getErrorMessage } from '@/lib/domain/errorMessages';
+
+import type { PaywallActions } from './usePaywallActions';
+
+export function StoreResultBanner({ state, runOperation }: PaywallActions): ReactElement | null {
+  switch (state.status) {
+    case 'error': {
+      const { title, advice } = getErrorMessage(state.error);
+      return (
+        <Banner
+          tone="error"
+          icon="alert-circle-outline"
+          title={title}
+          message={advice}
+          action={{ label: 'Try again', onPress: () => runOperation(state.operation) }}
+        />
+      );
+    }
+    case 'pending':
+    case 'stillPending':
+      return (
+        <Banner
+          tone="warning"
+          icon="hourglass-outline"
+          title={state.status === 'pending' ? 'Awaiting approval' : 'Still awaiting approval'}
+          message="Sharing starts as soon as the store confirms your purchase."
+          action={{ label: 'Check again', onPress: () => runOperation('checkApproval') }}
+        />
+      );
+    case 'notFound':
+      return (
+        <Banner
+          tone="accent"
+          icon="information-circle-outline"
+          title="Nothing to restore"
+          message="This store account has no active Fieldquill subscription."
+        />
+      );
+    default:
+      return null;
+  }
+}
