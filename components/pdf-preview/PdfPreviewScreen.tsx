@@ -1,36 +1,54 @@
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 
-import { useServices, useViews } from '@/components/app/contexts';
+import { useServices } from '@/components/app/contexts';
 import { goBack } from '@/components/app/navigation';
 import { QueryFallbackScreen } from '@/components/app/QueryFallback';
-import { useAction } from '@/components/app/useAction';
-import { StalePdfBanner } from '@/components/form-common/StalePdfBanner';
 import { useFormWithPdf } from '@/components/form-common/useFormWithPdf';
 import { Button } from '@/components/ui/Button';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ActionBar } from '@/components/ui/FloatingBar';
 import { Header } from '@/components/ui/Header';
 import { layoutStyles } from '@/components/ui/layoutStyles';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
-import { useContentPadding } from '@/components/ui/ScreenScrollView';
-import { Text } from '@/components/ui/Text';
-import { generatePdf } from '@/lib/services/pdfs';
+import type { FormWithPdf } from '@/lib/services/pdfs';
+
+import { GenerationBanner } from './GenerationBanner';
+import { PdfPages } from './PdfPages';
+import { PreviewContent } from './PreviewContent';
+import { usePdfGeneration, type PdfGeneration } from './usePdfGeneration';
+
+type StoredPdfProps = FormWithPdf & { generation: PdfGeneration };
+
+function StoredPdf({ pdfDocument, isStale, generation }: StoredPdfProps): ReactElement {
+  const { documentFiles } = useServices();
+  if (!pdfDocument) {
+    return generation.error ? (
+      <ErrorState error={generation.error} onRetry={generation.run} />
+    ) : (
+      <LoadingState message="Making the PDF…" />
+    );
+  }
+  const uri = documentFiles.getUri(pdfDocument.filePath);
+  return (
+    <PreviewContent>
+      <GenerationBanner generation={generation} isStale={isStale} />
+      <PdfPages key={uri} uri={uri} pageCount={pdfDocument.pageCount} />
+    </PreviewContent>
+  );
+}
 
 export function PdfPreviewScreen({ formId }: { formId: string }): ReactElement {
-  const context = useServices();
-  const { PdfViewer } = useViews();
-  const contentPadding = useContentPadding();
   const query = useFormWithPdf(formId);
-  const [pageNumber, setPageNumber] = useState(1);
-  const [viewerError, setViewerError] = useState<unknown>(null);
-  const regenerate = useAction('generatePdf', async () => {
-    await generatePdf(context, formId);
-    setViewerError(null);
-  });
-  if (query.status !== 'ready') return <QueryFallbackScreen title="PDF preview" query={query} />;
+  const generation = usePdfGeneration(formId);
 
-  const { pdfDocument, isStale } = query.data;
+  const isPdfMissing = query.data?.pdfDocument === null;
+  const startGeneration = useEffectEvent(generation.run);
+  useEffect(() => {
+    if (isPdfMissing) startGeneration();
+  }, [isPdfMissing]);
+
+  if (query.status !== 'ready') return <QueryFallbackScreen title="PDF preview" query={query} />;
   return (
     <Screen
       header={<Header title="PDF preview" onBack={goBack} />}
@@ -41,27 +59,13 @@ export function PdfPreviewScreen({ formId }: { formId: string }): ReactElement {
             icon="refresh"
             label="Regenerate"
             style={layoutStyles.fill}
-            isBusy={regenerate.isRunning}
-            onPress={regenerate.run}
+            isBusy={generation.isRunning}
+            onPress={generation.run}
           />
         </ActionBar>
       }
     >
-      {pdfDocument && !viewerError ? (
-        <View style={[layoutStyles.fill, layoutStyles.stack, contentPadding]}>
-          {isStale && <StalePdfBanner onRegenerate={regenerate.run} />}
-          <PdfViewer
-            uri={context.documentFiles.getUri(pdfDocument.filePath)}
-            onPageChange={setPageNumber}
-            onError={setViewerError}
-          />
-          <Text variant="captionBold" align="center">
-            Page {pageNumber} of {pdfDocument.pageCount}
-          </Text>
-        </View>
-      ) : (
-        <ErrorState error={viewerError} onRetry={regenerate.run} />
-      )}
+      <StoredPdf {...query.data} generation={generation} />
     </Screen>
   );
 }
