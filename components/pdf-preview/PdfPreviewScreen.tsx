@@ -4,6 +4,7 @@ import { useServices } from '@/components/app/contexts';
 import { goBack } from '@/components/app/navigation';
 import { QueryFallbackScreen } from '@/components/app/QueryFallback';
 import { useFormWithPdf } from '@/components/form-common/useFormWithPdf';
+import { useShareAction } from '@/components/sharing/useShareAction';
 import { Button } from '@/components/ui/Button';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ActionBar } from '@/components/ui/FloatingBar';
@@ -12,6 +13,7 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import type { FormWithPdf } from '@/lib/services/pdfs';
+import { preparePdfFile } from '@/lib/services/sharedFiles';
 
 import { GenerationBanner } from './GenerationBanner';
 import { PdfPages } from './PdfPages';
@@ -39,8 +41,10 @@ function StoredPdf({ pdfDocument, isStale, generation }: StoredPdfProps): ReactE
 }
 
 export function PdfPreviewScreen({ formId }: { formId: string }): ReactElement {
+  const context = useServices();
   const query = useFormWithPdf(formId);
   const generation = usePdfGeneration(formId);
+  const share = useShareAction('sharePdf', () => preparePdfFile(context, formId));
 
   const isPdfMissing = query.data?.pdfDocument === null;
   const startGeneration = useEffectEvent(generation.run);
@@ -61,6 +65,13 @@ export function PdfPreviewScreen({ formId }: { formId: string }): ReactElement {
             style={layoutStyles.fill}
             isBusy={generation.isRunning}
             onPress={generation.run}
+          />
+          <Button
+            icon="share-outline"
+            label="Share"
+            style={layoutStyles.fill}
+            isBusy={share.isRunning}
+            onPress={share.run}
           />
         </ActionBar>
       }
