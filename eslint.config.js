@@ -87,6 +87,11 @@ module.exports = defineConfig([
       ],
     },
   },
+  // A script for GJS, which has its own module specifiers.
+  {
+    files: ['dev/node/print-webkit.js'],
+    rules: { 'import/no-unresolved': ['error', { ignore: ['^gi://', '^system$'] }] },
+  },
   {
     files: ['**/*.config.js'],
     languageOptions: { globals: { __dirname: 'readonly', __filename: 'readonly' } },

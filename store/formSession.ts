@@ -118,9 +118,12 @@ export class FormSession {
   }
 
   async finish(): Promise<'completed' | 'blocked' | 'unsaved'> {
+    this.discardUndo();
+    if (!(await this.save())) return 'unsaved';
     await this.formApi.handleSubmit();
     if (!this.formApi.state.isValid) return 'blocked';
     if (await this.updateForm((form) => completeForm(this.context, form))) return 'completed';
+    // The screen returns to Draft and keeps showing why Finish failed.
     const { failure } = this.status.getState();
     await this.updateForm((form) => reopenForm(this.context, form));
     this.status.setState({ failure });

@@ -4,22 +4,45 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '@/components/app/contexts';
 import { FormStatusChips } from '@/components/form-common/FormStatusChips';
 import { RowCard } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
+import { useColors } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
-import { SPACING } from '@/constants/layout';
+import { SIZE, SPACING } from '@/constants/layout';
 import { formatRecentInstant } from '@/lib/domain/dates';
 import type { FormSummary } from '@/lib/domain/form/form';
 
-type FormCardProps = { form: FormSummary; onPress: () => void };
+type FormCardProps = {
+  form: FormSummary;
+  /** Undefined outside selection mode. */
+  isSelected: boolean | undefined;
+  onPress: () => void;
+  onLongPress: () => void;
+};
 
-export function FormCard({ form, onPress }: FormCardProps): ReactElement {
+export function FormCard({ form, isSelected, onPress, onLongPress }: FormCardProps): ReactElement {
   const { locale, getCurrentTime } = useServices();
+  const colors = useColors();
   return (
-    <RowCard>
-      <Touchable onPress={onPress} style={styles.content}>
-        <IconBadge icon={`${form.templateIcon}-outline`} />
+    <RowCard style={isSelected && { borderColor: colors.accent }}>
+      <Touchable
+        role={isSelected === undefined ? 'button' : 'checkbox'}
+        aria-checked={isSelected}
+        onPress={onPress}
+        onLongPress={onLongPress}
+        style={styles.content}
+      >
+        {isSelected === undefined ? (
+          <IconBadge icon={`${form.templateIcon}-outline`} />
+        ) : (
+          <Icon
+            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+            size={SIZE.iconBadge}
+            color={isSelected ? 'accentText' : 'border'}
+          />
+        )}
         <View style={layoutStyles.fill}>
           <Text variant="rowTitle" numberOfLines={2}>
             {form.title}

@@ -2,96 +2,100 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useServices } from '@/components/app/contexts';
 import { QueryFallback } from '@/components/app/QueryFallback';
-import { useAction } from '@/components/app/useAction';
-import { deleteFormAfterConfirmation } from '@/components/form-common/deleteFormAfterConfirmation';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
 import { BAR_OVERLAP, Screen } from '@/components/ui/Screen';
-import { ScreenList } from '@/components/ui/ScreenList';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { TabBarSpacer } from '@/components/ui/TabBar';
-import { SIZE, SPACING } from '@/constants/layout';
+import { SPACING } from '@/constants/layout';
 import type { FormFilter } from '@/lib/database/formSummaryRepository';
-import type { FormSummary } from '@/lib/domain/form/form';
 
-import { FormCard } from './FormCard';
-import { FormFilters } from './FormFilters';
-import { SwipeToDelete } from './SwipeToDelete';
+import { FormList } from './FormList';
+import { SelectionActions } from './SelectionActions';
+import { SelectionHeader } from './SelectionHeader';
 import { useFormPages } from './useFormPages';
+import { useFormSelection } from './useFormSelection';
 
 function openTemplatePicker(): void {
   router.navigate('/form/new');
 }
 
-function FormList(): ReactElement {
-  const context = useServices();
-  const [filter, setFilter] = useState<FormFilter>({});
-  const { query, forms, loadNextPage } = useFormPages(filter);
-  const remove = useAction('deleteForm', (form: FormSummary) =>
-    deleteFormAfterConfirmation(context, form)
-  );
-
-  if (query.status !== 'ready') return <QueryFallback query={query} />;
-  const { searchText, status } = query.data.filter;
-  if (forms.length === 0 && !searchText && !status) {
-    return (
-      <ScreenScrollView>
-        <EmptyState
-          title="No forms yet"
-          message={'Pick a template, fill it in and get a PDF.\nNo connection needed.'}
-          action={{ label: 'Choose a template', icon: 'add', onPress: openTemplatePicker }}
-        />
-      </ScreenScrollView>
-    );
-  }
+function NoForms(): ReactElement {
   return (
-    <>
-      <ScreenList
-        data={forms}
-        keyExtractor={(form) => form.id}
-        renderItem={({ item: form }) => (
-          <View style={styles.item}>
-            <SwipeToDelete onDelete={() => remove.run(form)}>
-              <FormCard form={form} onPress={() => router.navigate(`/form/${form.id}/fill`)} />
-            </SwipeToDelete>
-          </View>
-        )}
-        onEndReached={loadNextPage}
-        ListHeaderComponent={<FormFilters filter={filter} onChange={setFilter} />}
-        ListEmptyComponent={
-          <EmptyState
-            icon="search"
-            title="No matching forms"
-            message="Try other words or another status."
-            action={{ label: 'Show all forms', variant: 'tonal', onPress: () => setFilter({}) }}
-          />
-        }
-        ListFooterComponent={<View style={styles.buttonClearance} />}
+    <ScreenScrollView>
+      <EmptyState
+        title="No forms yet"
+        message={'Pick a template, fill it in and get a PDF.\nNo connection needed.'}
+        action={{ label: 'Choose a template', icon: 'add', onPress: openTemplatePicker }}
       />
-      <Button
-        isLarge
-        icon="add"
-        label="New form"
-        style={styles.newFormButton}
-        onPress={openTemplatePicker}
-      />
-    </>
+    </ScreenScrollView>
   );
 }
 
 export function FormListScreen(): ReactElement {
+  const [filter, setFilter] = useState<FormFilter>({});
+  const { query, forms, loadNextPage } = useFormPages(filter);
+  const selection = useFormSelection();
+
+  // The selection is cleared so that Delete never includes a form that the filter hides.
+  function changeFilter(nextFilter: FormFilter): void {
+    setFilter(nextFilter);
+    if (selection.ids) selection.select([]);
+  }
+
+  const loadedFilter = query.data?.filter;
+  if (forms.length === 0 && !loadedFilter?.searchText && !loadedFilter?.status) {
+    return (
+      <Screen header={<Header title="Forms" />} footer={<TabBarSpacer />}>
+        {query.status === 'ready' ? <NoForms /> : <QueryFallback query={query} />}
+      </Screen>
+    );
+  }
+
+  const header = selection.ids ? (
+    <SelectionHeader selection={selection} filter={filter} />
+  ) : (
+    <Header
+      title="Forms"
+      actions={
+        <IconButton
+          icon="checkmark-circle-outline"
+          label="Select forms"
+          onPress={() => selection.select([])}
+        />
+      }
+    />
+  );
   return (
-    <Screen header={<Header title="Forms" />} footer={<TabBarSpacer />}>
-      <FormList />
+    <Screen header={header} footer={<TabBarSpacer />}>
+      <FormList
+        forms={forms}
+        filter={filter}
+        selection={selection}
+        onFilterChange={changeFilter}
+        onEndReached={loadNextPage}
+      />
+      {selection.ids ? (
+        <View style={styles.selectionActions}>
+          <SelectionActions selectedIds={selection.ids} onDeleted={selection.exit} />
+        </View>
+      ) : (
+        <Button
+          isLarge
+          icon="add"
+          label="New form"
+          style={styles.newFormButton}
+          onPress={openTemplatePicker}
+        />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  item: { paddingBottom: SPACING.md },
-  buttonClearance: { height: SIZE.largeButton },
   newFormButton: { position: 'absolute', right: SPACING.lg, bottom: BAR_OVERLAP + SPACING.md },
+  selectionActions: { position: 'absolute', left: 0, right: 0, bottom: BAR_OVERLAP + SPACING.sm },
 });

@@ -8,15 +8,16 @@ import { Text } from '@/components/ui/Text';
 import { useColors } from '@/components/ui/theme';
 import { RADIUS, SPACING } from '@/constants/layout';
 
-type SwipeToDeleteProps = { onDelete: () => void; children: ReactNode };
+type SwipeToDeleteProps = { isEnabled: boolean; onDelete: () => void; children: ReactNode };
 
 /** Calls `onDelete` after a swipe to the left and closes again, so a recycled row is never open. */
-export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
+export function SwipeToDelete({ isEnabled, onDelete, children }: SwipeToDeleteProps): ReactElement {
   const colors = useColors();
   const swipeableRef = useRef<SwipeableMethods>(null);
   return (
     <Swipeable
       ref={swipeableRef}
+      enabled={isEnabled}
       overshootRight={false}
       containerStyle={styles.container}
       onSwipeableOpen={() => swipeableRef.current?.close()}

@@ -26,6 +26,10 @@ const imageProcessor: ImageProcessor = {
       throw wrapError(error, 'imageUnreadable');
     }
   },
+  async convertToBase64(sourceUri, conversion) {
+    const { bytes, width, height } = await imageProcessor.convertImage(sourceUri, conversion);
+    return { base64: Buffer.from(bytes).toString('base64'), width, height };
+  },
 };
 
 export function createNodeImagingPorts(): ImagingPorts {

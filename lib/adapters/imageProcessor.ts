@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
 
 import { createTaskQueue } from '@/lib/domain/concurrency';
@@ -5,7 +6,7 @@ import { AppError, wrapError } from '@/lib/domain/errors';
 import type { ImageConversion, ImageProcessor } from '@/lib/ports/imaging';
 
 import { throwWriteError } from './diskSpace';
-import { consumeTemporaryFile } from './fileStore';
+import { deleteIfExists } from './fileStore';
 
 // Android decodes at full size, which takes about 200 MB for 50 megapixels.
 const enqueueConversion = createTaskQueue();
@@ -39,19 +40,33 @@ async function saveConvertedImage(
   }
 }
 
-export const imageProcessor: ImageProcessor = {
-  async convertImage(sourceUri, conversion) {
-    const { uri, width, height } = await enqueueConversion(() =>
-      saveConvertedImage(sourceUri, conversion)
-    );
-    const bytes = await consumeTemporaryFile(uri);
+/** Converts the image into a temporary file, passes that file to `readFile`, and deletes it. */
+async function readConvertedImage<Content>(
+  sourceUri: string,
+  conversion: ImageConversion,
+  readFile: (file: File) => Promise<Content>
+): Promise<Content & { width: number; height: number }> {
+  const { uri, width, height } = await enqueueConversion(() =>
+    saveConvertedImage(sourceUri, conversion)
+  );
+  const file = new File(uri);
+  try {
     // Android reports success for an image that a full disk truncated.
-    if (bytes.slice(-2).join() !== FORMATS[conversion.format].endBytes.join()) {
+    if ((await file.bytes()).slice(-2).join() !== FORMATS[conversion.format].endBytes.join()) {
       throw new AppError(
         'notEnoughSpace',
-        `${conversion.format} of length=${bytes.length} has no end marker`
+        `${conversion.format} of size=${file.size} has no end marker`
       );
     }
-    return { bytes, width, height };
-  },
+    return { ...(await readFile(file)), width, height };
+  } finally {
+    deleteIfExists(file);
+  }
+}
+
+export const imageProcessor: ImageProcessor = {
+  convertImage: (sourceUri, conversion) =>
+    readConvertedImage(sourceUri, conversion, async (file) => ({ bytes: await file.bytes() })),
+  convertToBase64: (sourceUri, conversion) =>
+    readConvertedImage(sourceUri, conversion, async (file) => ({ base64: await file.base64() })),
 };

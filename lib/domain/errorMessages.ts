@@ -64,6 +64,10 @@ export const ERROR_MESSAGES: Record<ErrorCode, ErrorMessage> = {
   },
   printFailed: { title: "The PDF couldn't be made", advice: 'Your form is safe. Try again.' },
   printTimeout: { title: 'Making the PDF took too long', advice: 'Your form is safe. Try again.' },
+  combinedPdfLimit: {
+    title: `A combined PDF holds up to ${convertToMegabytes(LIMITS.combinedPdfBytes)} MB`,
+    advice: 'Select fewer forms, and share them in parts.',
+  },
   fileUnsupported: {
     title: "This file can't be opened by this version",
     advice: 'Update Fieldquill, or ask for the file to be sent again. Nothing was imported.',

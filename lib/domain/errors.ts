@@ -18,6 +18,7 @@ export type ErrorCode =
   | 'cameraFailed'
   | 'printFailed'
   | 'printTimeout'
+  | 'combinedPdfLimit'
   | 'fileUnsupported'
   | 'fileUnreadable'
   | 'fileIsPdf'

@@ -25,11 +25,10 @@ export const LIMITS = {
   captionLength: 300,
   attachmentCount: 20,
   authorNameLength: 80,
+  combinedPdfBytes: 100 * MEGABYTE,
   importedFileBytes: 100 * MEGABYTE,
   importedJsonBytes: 20 * MEGABYTE,
 } as const;
-
-export type LimitName = keyof typeof LIMITS;
 
 export function convertToMegabytes(byteCount: number): number {
   return byteCount / MEGABYTE;

@@ -10,6 +10,11 @@ export type EncodedImage = { bytes: Uint8Array; width: number; height: number };
 export interface ImageProcessor {
   /** Re-encodes the image upright and without metadata. It is reduced to fit, never enlarged. */
   convertImage(sourceUri: string, conversion: ImageConversion): Promise<EncodedImage>;
+  /** Like `convertImage`, with the base64 encoding done natively. */
+  convertToBase64(
+    sourceUri: string,
+    conversion: ImageConversion
+  ): Promise<{ base64: string; width: number; height: number }>;
 }
 
 /** Each method returns the URIs of temporary images, or none if the user cancels. */

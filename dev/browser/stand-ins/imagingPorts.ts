@@ -1,3 +1,4 @@
+import { encodeToBase64 } from '@cantoo/pdf-lib';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { wrapError } from '@/lib/domain/errors';
@@ -20,6 +21,10 @@ const imageProcessor: ImageProcessor = {
     canvas.getContext('2d')?.drawImage(image, 0, 0, width, height);
     const blob = await canvas.convertToBlob({ type: `image/${format}`, quality });
     return { bytes: new Uint8Array(await blob.arrayBuffer()), width, height };
+  },
+  async convertToBase64(sourceUri, conversion) {
+    const { bytes, width, height } = await imageProcessor.convertImage(sourceUri, conversion);
+    return { base64: encodeToBase64(bytes), width, height };
   },
 };
 

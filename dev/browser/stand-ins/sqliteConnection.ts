@@ -8,6 +8,12 @@ export async function openBrowserConnection(): Promise<SqlConnection> {
   const connection = await openSqliteConnection();
   return {
     ...connection,
+    // Publishes whether a transaction is open, so that a test can wait for it before a reload.
+    async execute(sql) {
+      document.body.dataset.isWriting = 'true';
+      await connection.execute(sql);
+      document.body.dataset.isWriting = String(sql.startsWith('BEGIN'));
+    },
     async run(sql, parameters) {
       if (useDeviceState.getState().isDiskFull)
         throw new Error('Error code 13: database or disk is full');

@@ -16,7 +16,7 @@ export function mergeAnswers(content: FormContent, answers: Answer[]): FormConte
   return { ...content, answers: { ...content.answers, ...indexAnswers(answers) } };
 }
 
-function assertAnswerLength({ value, note, inputText }: AnswerInput): void {
+export function assertAnswerLength({ value, note, inputText }: AnswerInput): void {
   for (const text of [value, note, inputText]) {
     if (typeof text === 'string' && text.length > LIMITS.answerLength) {
       throw new AppError(

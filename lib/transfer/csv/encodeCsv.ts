@@ -8,10 +8,10 @@ import type { CsvCell, CsvRecord } from './csvRecords';
 
 const BYTE_ORDER_MARK = '\ufeff';
 
-// Papa's default pattern misses a formula that has a line break or leading spaces.
-const FORMULA_PATTERN = /^\s*[=+\-@＝＋－＠]/;
+// Papa's default pattern escapes a negative number, and misses a formula with leading spaces.
+const FORMULA_PATTERN = /^(?!-\d+(\.\d+)?$)\s*[=+\-@＝＋－＠]/;
 
-// Prints without an exponent. Papa escapes strings only, so a negative number stays a number.
+// Prints without an exponent.
 const PlainDecimal = Decimal.clone({ toExpNeg: -400, toExpPos: 400 });
 
 function toPapaValue(cell: CsvCell | undefined): unknown {
