@@ -128,6 +128,14 @@ CREATE TABLE form_counters (
   last_number INTEGER NOT NULL
 );
 
+-- The versions from backups that were restored as copies, so that each is added only once.
+CREATE TABLE restored_copies (
+  source_id TEXT NOT NULL,
+  source_updated_at TEXT NOT NULL,
+  copy_id TEXT NOT NULL,
+  PRIMARY KEY (source_id, source_updated_at)
+);
+
 CREATE TABLE entitlement (
   id INTEGER PRIMARY KEY CHECK (id = 1),
   is_active INTEGER NOT NULL,

@@ -1,13 +1,14 @@
 import { insertForm } from '@/lib/database/formRepository';
 import { hasRecord } from '@/lib/database/recordRepository';
-import { upsertTemplate } from '@/lib/database/templateRepository';
+import { findTemplate, upsertTemplate } from '@/lib/database/templateRepository';
 import type { Environment } from '@/lib/domain/environment';
 import type { Attachment, Form } from '@/lib/domain/form/form';
 import { LIMITS } from '@/lib/domain/limits';
 import type { Template } from '@/lib/domain/template/template';
 import { buildCopyName } from '@/lib/domain/text';
 import type { SqlConnection } from '@/lib/ports/database';
-import type { Bundle, FormBundle } from '@/lib/transfer/bundle';
+import type { Bundle, FormBundle, TemplateBundle } from '@/lib/transfer/bundle';
+import { areBytesEqual } from '@/lib/transfer/bundleEquality';
 
 import type { ServiceContext } from './context';
 import { getImageExtension } from './images';
@@ -24,12 +25,30 @@ export function copyBundle(environment: Environment, bundle: Bundle): Bundle {
   return { ...bundle, form: { ...bundle.form, id, title, isTitleCustom: true } };
 }
 
+/** Returns the path of the logo of the stored template `templateId`, if it equals `logo`. */
+async function findLogoPath(
+  context: ServiceContext,
+  templateId: string,
+  logo: Uint8Array
+): Promise<string | null> {
+  const template = await context.database.read((connection) =>
+    findTemplate(connection, templateId)
+  );
+  if (!template?.header.logoPath) return null;
+  const { logoPath } = template.header;
+  return areBytesEqual(logo, await context.documentFiles.readFile(logoPath)) ? logoPath : null;
+}
+
+/** Forms share the logo file of their template, so restoring 500 forms does not store 500 logos. */
 async function writeLogo(
-  template: Template,
-  logo: Uint8Array | null,
+  context: ServiceContext,
+  { template, logo }: Pick<TemplateBundle, 'template' | 'logo'>,
   writeFile: WriteFile
 ): Promise<Template> {
-  const logoPath = logo && (await writeFile(getImageExtension('logo'), logo));
+  const logoPath =
+    logo &&
+    ((await findLogoPath(context, template.id, logo)) ??
+      (await writeFile(getImageExtension('logo'), logo)));
   return { ...template, header: { ...template.header, logoPath } };
 }
 
@@ -46,7 +65,7 @@ async function writeFormImages(
     const filePath = image ? await writeFile(extension, image) : createFilePath(context, extension);
     attachments.push({ ...attachment, filePath, bytes: image?.length ?? attachment.bytes });
   }
-  const template = await writeLogo(form.template, logo, writeFile);
+  const template = await writeLogo(context, { template: form.template, logo }, writeFile);
   return { ...form, template, content: { ...form.content, attachments } };
 }
 
@@ -76,7 +95,7 @@ export function storeBundle(
 ): Promise<void> {
   return runWithFileRollback(context, async (writeFile) => {
     if (bundle.kind === 'template') {
-      const template = await writeLogo(bundle.template, bundle.logo, writeFile);
+      const template = await writeLogo(context, bundle, writeFile);
       return context.database.write(async (connection) => {
         await writeRelatedRows?.(connection, template);
         await insertMissingTemplate(connection, template);
