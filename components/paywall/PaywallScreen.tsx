@@ -3,8 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { goBack } from '@/components/app/navigation';
-import { useForegroundEffect } from '@/components/app/useForegroundEffect';
-import { useInitialQuery } from '@/components/app/useQuery';
 import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
 import { Header } from '@/components/ui/Header';
@@ -16,10 +14,10 @@ import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SIZE, SPACING } from '@/constants/layout';
-import { loadOffer } from '@/lib/services/entitlement';
 
 import { PlanCard } from './PlanCard';
 import { StoreResultBanner } from './StoreResultBanner';
+import { useOffer } from './useOffer';
 import { usePaywallActions } from './usePaywallActions';
 
 // In a shorter window the illustration would push Subscribe out of the viewport.
@@ -37,13 +35,9 @@ function LegalLink({ label, path }: { label: string; path: string }): ReactEleme
 
 export function PaywallScreen(): ReactElement {
   const { height, fontScale } = useWindowDimensions();
-  const offerQuery = useInitialQuery(loadOffer);
+  const offerQuery = useOffer();
   const { state, runOperation } = usePaywallActions();
   const runningOperation = state.status === 'running' ? state.operation : null;
-
-  useForegroundEffect(() => {
-    if (!offerQuery.data) offerQuery.reload();
-  });
 
   return (
     <Screen header={<Header title="Sharing" onClose={goBack} />}>
@@ -74,7 +68,7 @@ export function PaywallScreen(): ReactElement {
         <Button
           isLarge
           label="Subscribe"
-          isDisabled={!offerQuery.data}
+          isDisabled={offerQuery.status !== 'ready'}
           isBusy={runningOperation !== null && runningOperation !== 'restorePurchases'}
           onPress={() => runOperation('purchaseSubscription')}
         />

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import type { Query } from '@/components/app/useQuery';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { layoutStyles } from '@/components/ui/layoutStyles';
@@ -12,7 +11,9 @@ import { useColors } from '@/components/ui/theme';
 import { SPACING } from '@/constants/layout';
 import { TEXT_STYLES } from '@/constants/typography';
 import type { SubscriptionOffer } from '@/lib/domain/billing/subscription';
-import { getErrorMessage } from '@/lib/domain/errorMessages';
+import { ERROR_MESSAGES } from '@/lib/domain/errorMessages';
+
+import type { OfferQuery } from './useOffer';
 
 function OfferCard({ priceText, trialDayCount }: SubscriptionOffer): ReactElement {
   const colors = useColors();
@@ -46,10 +47,10 @@ function OfferCard({ priceText, trialDayCount }: SubscriptionOffer): ReactElemen
   );
 }
 
-/** The monthly plan, or the reason why the store has not supplied it. Null data means offline. */
-export function PlanCard({ query }: { query: Query<SubscriptionOffer | null> }): ReactElement {
+/** The monthly plan, or the reason why the store has not supplied it. */
+export function PlanCard({ query }: { query: OfferQuery }): ReactElement {
   const retry = { label: 'Try again', onPress: query.reload };
-  if (query.data) return <OfferCard {...query.data} />;
+  if (query.status === 'ready') return <OfferCard {...query.offer} />;
   if (query.status === 'loading') {
     return (
       <Card style={[styles.card, layoutStyles.center]}>
@@ -59,7 +60,7 @@ export function PlanCard({ query }: { query: Query<SubscriptionOffer | null> }):
     );
   }
   if (query.status === 'error') {
-    const { title, advice } = getErrorMessage(query.error);
+    const { title, advice } = ERROR_MESSAGES.storeFailed;
     return (
       <Banner
         tone="error"

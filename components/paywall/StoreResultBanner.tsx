@@ -5,6 +5,11 @@ import { getErrorMessage } from '@/lib/domain/errorMessages';
 
 import type { PaywallActions } from './usePaywallActions';
 
+export const NOTHING_TO_RESTORE = {
+  title: 'Nothing to restore',
+  message: 'This store account has no active Fieldquill subscription.',
+};
+
 export function StoreResultBanner({ state, runOperation }: PaywallActions): ReactElement | null {
   switch (state.status) {
     case 'error': {
@@ -31,14 +36,7 @@ export function StoreResultBanner({ state, runOperation }: PaywallActions): Reac
         />
       );
     case 'notFound':
-      return (
-        <Banner
-          tone="accent"
-          icon="information-circle-outline"
-          title="Nothing to restore"
-          message="This store account has no active Fieldquill subscription."
-        />
-      );
+      return <Banner tone="accent" icon="information-circle-outline" {...NOTHING_TO_RESTORE} />;
     default:
       return null;
   }

@@ -19,6 +19,13 @@ export async function appendDiagnosticEvent(
   );
 }
 
+/** Returns the events, newest first. */
+export function listDiagnosticEvents(connection: SqlConnection): Promise<DiagnosticEvent[]> {
+  return connection.query(
+    'SELECT occurred_at AS occurredAt, operation, description FROM diagnostic_events ORDER BY id DESC'
+  );
+}
+
 export function deleteDiagnosticEvents(connection: SqlConnection): Promise<void> {
   return connection.run('DELETE FROM diagnostic_events', []);
 }
