@@ -1,4 +1,5 @@
 import { AppError } from '@/lib/domain/errors';
+import { assertAnswerLength } from '@/lib/domain/form/answers';
 import { getFieldKey, type FieldAddress, type Row } from '@/lib/domain/form/form';
 import { LIMITS } from '@/lib/domain/limits';
 import type { Field, FieldType } from '@/lib/domain/template/field';
@@ -65,6 +66,7 @@ function createFieldResolver(template: Template, rows: Row[]): ResolveField {
 function assertAnswersValid(answers: SerializedForm['values'], resolveField: ResolveField): void {
   assertUnique(answers.map(getAddressKey), 'answer address');
   for (const answer of answers) {
+    assertAnswerLength(answer);
     if (!isValueValid(resolveField(answer), answer.value)) {
       throw new Error(`invalid value for fieldId=${answer.fieldId}`);
     }
