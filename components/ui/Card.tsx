@@ -79,11 +79,14 @@ const styles = StyleSheet.create({
   rows: { borderRadius: RADIUS.card - BORDER_WIDTH.card, overflow: 'hidden' },
   divider: { height: 1, marginLeft: SPACING.lg },
   segment: {
+    // Overlaps the previous segment, because a list rounds item heights and can leave a gap.
+    marginTop: -1,
     borderLeftWidth: BORDER_WIDTH.card,
     borderRightWidth: BORDER_WIDTH.card,
     overflow: 'hidden',
   },
   firstSegment: {
+    marginTop: 0,
     borderTopWidth: BORDER_WIDTH.card,
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,

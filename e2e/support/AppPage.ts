@@ -49,6 +49,11 @@ export class AppPage {
     await this.pressButton(item);
   }
 
+  /** Waits until the database has no open transaction. */
+  async waitForWrites() {
+    await expect(this.page.locator('body')).toHaveAttribute('data-is-writing', 'false');
+  }
+
   /** From the Forms tab. */
   async startForm(templateName: string) {
     await this.pressButton(/^(Choose a template|New form)$/);
