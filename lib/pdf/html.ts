@@ -1,4 +1,4 @@
-/** Markup that needs no further escaping. Only `html` creates it. */
+/** Markup that needs no further escaping. Only this module creates it. */
 export type Html = { readonly markup: string };
 
 type Interpolation = Html | string | number | false | null | undefined | Interpolation[];
@@ -23,7 +23,18 @@ export function html(literals: TemplateStringsArray, ...values: Interpolation[])
   return { markup: literals.map((literal, index) => literal + toMarkup(values[index])).join('') };
 }
 
+/** `base64` is an encoder's output, so its megabytes are not scanned for characters to escape. */
+export function buildDataUri(format: 'jpeg' | 'png', base64: string): Html {
+  return { markup: `data:image/${format};base64,${base64}` };
+}
+
+// The phone's print WebView has scripts and the network enabled.
+const CONTENT_SECURITY_POLICY =
+  "default-src 'none'; img-src data:; font-src data:; style-src 'unsafe-inline'";
+
 /** `css` must not contain user text. */
 export function buildHtmlDocument(css: string, body: Html): string {
-  return `<!doctype html><html><head><meta charset="utf-8"><style>${css}</style></head><body>${body.markup}</body></html>`;
+  return `<!doctype html><html><head><meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
+<style>${css}</style></head><body>${body.markup}</body></html>`;
 }

@@ -1,4 +1,4 @@
-import { ParseSpeeds, PDFDocument } from '@cantoo/pdf-lib';
+import type { PDFDocument } from '@cantoo/pdf-lib';
 
 import { applyTimeout, createTaskQueue } from '@/lib/domain/concurrency';
 import { AppError, wrapError } from '@/lib/domain/errors';
@@ -7,15 +7,17 @@ import type { Settings } from '@/lib/domain/settings';
 import type { DevicePorts } from '@/lib/ports/dependencies';
 import type { PdfPrinter, PrintRequest } from '@/lib/ports/printing';
 
-import { buildBodyHtml } from './body';
-import { buildFooterHtml } from './footer';
-import { BOTTOM_MARGINS, MARGIN_TOP, PAGE_DIMENSIONS } from './pageGeometry';
+import { buildBodyHtml } from './body/buildBodyHtml';
+import { buildFooterHtml, hasFooter } from './footer';
+import { BOTTOM_MARGINS, getContentSize, MARGIN_TOP, PAGE_DIMENSIONS } from './pageGeometry';
+import { parsePdf, serializePdf } from './pdfBytes';
+import { loadPrintImages } from './printImages';
 
 export type RenderedPdf = { bytes: Uint8Array; pageCount: number };
 
 const PRINT_TIMEOUT_MS = 90_000;
 const FOOTER_GAP = 10;
-const FOOTER_MARGIN_BOTTOM = 18;
+const FOOTER_MARGIN_BOTTOM = 16;
 
 // Concurrent prints never finish on Android.
 const enqueuePrint = createTaskQueue();
@@ -27,7 +29,7 @@ async function printDocument(printer: PdfPrinter, request: PrintRequest): Promis
     const bytes = await enqueuePrint(() =>
       applyTimeout(printer.printHtml(request), PRINT_TIMEOUT_MS, createTimeoutError)
     );
-    return await PDFDocument.load(bytes, { parseSpeed: ParseSpeeds.Fastest });
+    return await parsePdf(bytes);
   } catch (error) {
     throw wrapError(error, 'printFailed');
   }
@@ -54,36 +56,38 @@ async function overlayFooters(
  * for its real page count are printed separately and drawn over it.
  */
 export async function renderPdf(
-  { pdfPrinter, locale }: DevicePorts,
+  device: DevicePorts,
   form: Form,
-  { pageSize, authorName }: Settings
+  { pageSize, authorName }: Pick<Settings, 'pageSize' | 'authorName'>
 ): Promise<RenderedPdf> {
+  const { pdfPrinter, locale } = device;
   const page = PAGE_DIMENSIONS[pageSize];
+  const images = await loadPrintImages(device, form);
   const fonts = {
     regular: await pdfPrinter.readFontBase64('regular'),
     bold: await pdfPrinter.readFontBase64('bold'),
   };
-  const bodyHtml = buildBodyHtml(form, locale, fonts);
   for (const marginBottom of BOTTOM_MARGINS) {
+    const contentSize = getContentSize(page, marginBottom);
     const body = await printDocument(pdfPrinter, {
       ...page,
-      html: bodyHtml,
+      html: buildBodyHtml({ form, locale, images, contentSize }, fonts),
       marginTop: MARGIN_TOP,
       marginBottom,
     });
     const pageCount = body.getPageCount();
-    const footers = await printDocument(pdfPrinter, {
-      ...page,
-      html: buildFooterHtml({ form, locale, authorName, fonts }, pageCount),
-      marginTop: page.height - marginBottom + FOOTER_GAP,
-      marginBottom: FOOTER_MARGIN_BOTTOM,
-    });
-    // Extra pages mean that a footer overflowed this margin.
-    if (footers.getPageCount() !== pageCount) continue;
-    await overlayFooters(body, footers, marginBottom);
-    body.setTitle(form.title);
-    body.setAuthor(authorName);
-    return { bytes: await body.save({ useObjectStreams: false }), pageCount };
+    if (hasFooter(form)) {
+      const footers = await printDocument(pdfPrinter, {
+        ...page,
+        html: buildFooterHtml({ form, locale, authorName, fonts }, pageCount),
+        marginTop: page.height - marginBottom + FOOTER_GAP,
+        marginBottom: FOOTER_MARGIN_BOTTOM,
+      });
+      // Extra pages mean that a footer overflowed this margin.
+      if (footers.getPageCount() !== pageCount) continue;
+      await overlayFooters(body, footers, marginBottom);
+    }
+    return { bytes: await serializePdf(body, { title: form.title, authorName }), pageCount };
   }
   throw new AppError('printFailed', `footer exceeds marginBottom=${BOTTOM_MARGINS.at(-1)}`);
 }

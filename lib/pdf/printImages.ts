@@ -1,0 +1,60 @@
+import { encodeToBase64 } from '@cantoo/pdf-lib';
+
+import { getErrorCode } from '@/lib/domain/errors';
+import { getEvaluation } from '@/lib/domain/form/evaluateForm';
+import type { Attachment, Form } from '@/lib/domain/form/form';
+import type { DevicePorts } from '@/lib/ports/dependencies';
+import type { ImageConversion } from '@/lib/ports/imaging';
+
+import { buildDataUri, type Html } from './html';
+import type { Size } from './pageGeometry';
+
+type PrintImage = Size & { uri: Html };
+
+/** By file path. A missing or unreadable file has no entry. */
+export type PrintImages = Map<string, PrintImage>;
+
+type ImageSource = { filePath: string; kind: Attachment['kind'] | 'logo' };
+
+// A photo's long edge prints at 3.5 inches at most, where 900 px is about 250 ppi.
+// The other kinds keep their stored size.
+const CONVERSIONS: Record<ImageSource['kind'], ImageConversion> = {
+  photo: { maxLongEdge: 900, format: 'jpeg', quality: 0.75 },
+  scan: { maxLongEdge: 2000, format: 'jpeg', quality: 0.8 },
+  signature: { maxLongEdge: 1000, format: 'png', quality: 1 },
+  logo: { maxLongEdge: 600, format: 'png', quality: 1 },
+};
+
+/** In print order. */
+export function listVisibleAttachments(form: Form): Attachment[] {
+  return getEvaluation(form).fields.flatMap(({ attachments }) => attachments);
+}
+
+async function loadPrintImage(
+  { imageProcessor, documentFiles }: DevicePorts,
+  { filePath, kind }: ImageSource
+): Promise<PrintImage | null> {
+  const conversion = CONVERSIONS[kind];
+  try {
+    const sourceUri = documentFiles.getUri(filePath);
+    const { bytes, width, height } = await imageProcessor.convertImage(sourceUri, conversion);
+    return { uri: buildDataUri(conversion.format, encodeToBase64(bytes)), width, height };
+  } catch (error) {
+    if (getErrorCode(error) === 'imageUnreadable') return null;
+    throw error;
+  }
+}
+
+export async function loadPrintImages(device: DevicePorts, form: Form): Promise<PrintImages> {
+  const { logoPath } = form.template.header;
+  const sources: ImageSource[] = listVisibleAttachments(form);
+  if (logoPath) sources.push({ filePath: logoPath, kind: 'logo' });
+  const images: PrintImages = new Map();
+  await Promise.all(
+    sources.map(async (source) => {
+      const image = await loadPrintImage(device, source);
+      if (image) images.set(source.filePath, image);
+    })
+  );
+  return images;
+}
