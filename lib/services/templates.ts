@@ -10,6 +10,8 @@ import { assertTemplateValid } from '@/lib/domain/template/templateIssues';
 import { buildCopyName } from '@/lib/domain/text';
 
 import type { ServiceContext } from './context';
+import { recordError } from './diagnostics';
+import { storeImage } from './images';
 import { deleteUnreferencedFiles } from './storedFiles';
 
 export function loadTemplate(context: ServiceContext, templateId: string): Promise<Template> {
@@ -50,4 +52,17 @@ export async function deleteTemplate(context: ServiceContext, templateId: string
   const { header } = await loadTemplate(context, templateId);
   await context.database.write((connection) => deleteTemplateRow(connection, templateId));
   await deleteUnreferencedFiles(context, [header.logoPath]);
+}
+
+/** Stores the image that the user picks as a logo. Returns its path, or null if the user cancels. */
+export async function pickLogo(context: ServiceContext): Promise<string | null> {
+  const [sourceUri] = await context.imageSources.pickImages(1);
+  if (sourceUri === undefined) return null;
+  try {
+    return (await storeImage(context, sourceUri, 'logo')).filePath;
+  } finally {
+    await context.imageSources
+      .deleteTemporaryImage(sourceUri)
+      .catch((error: unknown) => recordError(context, 'deleteTemporaryImage', error));
+  }
 }

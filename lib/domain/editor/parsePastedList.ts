@@ -1,0 +1,119 @@
+import { LIMITS } from '../limits';
+import type { FieldType } from '../template/field';
+import { collapseWhitespace } from '../text';
+
+export type PastedLineType = 'section' | Exclude<FieldType, 'calculation'>;
+
+export type PastedLine = {
+  type: PastedLineType;
+  text: string;
+  isRequired: boolean;
+  options: string[];
+};
+
+const LINE_BREAK = /[\n\r\v\f\u0085\u2028\u2029]/;
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u2060\ufeff]/g;
+const MARKDOWN_BOLD = /\*\*([^*]+)\*\*/g;
+const CHECKBOX = /[☐☑☒□▢❏❑◻⬜]\ufe0f?|\[[ x✓]?\]|\( \)/gi;
+const WRITING_LINE = /_{2,}(?: ?[/:-] ?_+)*|\.{3,}|…[….]*|-{3,}/g;
+const TRAILING_MARKS = /[ :*]{1,8}$/;
+
+// "# of workers" and "#2 pump" are questions.
+const SECTION_MARKER = /^#+(?![#\d]| of )/;
+
+const LIST_MARKERS = [
+  // Word copies its bullets as private-use characters.
+  /^[•◦▪▫■●○‣⁃·➢➤►→✓✔✅\uf000-\uf0ff]\ufe0f?/,
+  // "-18 °C" and "> 5 mm" keep their sign.
+  /^(?:[-–—+*](?!\d)|>(?! ?\d))/,
+  new RegExp(`^(?:${CHECKBOX.source})`, 'i'),
+  // "1.", "2)", "(3)", "Q4:", "5.1." and "6 - "
+  /^[(Q]?\d{1,4}(?:\.\d{1,3})*(?:[.):]| [-–] )(?!\d)/,
+  // "a)", "(iv)", "b." and "C.", but not the "E." of "E. coli"
+  /^\(?(?:[a-z]|[ivx]{2,4})\)/i,
+  /^(?:(?:[a-z]|[ivx]{2,4})\. |(?:[A-Z]|[IVX]{2,4})\. (?![a-z]))/,
+  // "3.2 First aid", but not a quantity such as "2.5 mm" or "3.3 V"
+  /^\d{1,3}(?:\.\d{1,3})+ (?![a-zµ°%]|(?:[AVWLCF]|[MG]?(?:Hz|Pa)|Ah|Nm|HP|PSI|Ton)\b)/,
+];
+const MAX_MARKER_COUNT = 4;
+
+// A spreadsheet's number column and Word's second-level bullet, which only the tab tells from text.
+const MARKER_COLUMN = /^\s*(?:\d{1,4}(?:\.\d{1,3})*|o)\t(?=\s*\S)/;
+
+function removeListMarkers(line: string): string {
+  let text = line;
+  for (let markerCount = 0; markerCount < MAX_MARKER_COUNT; markerCount += 1) {
+    const marker = LIST_MARKERS.find((pattern) => pattern.test(text));
+    if (!marker) break;
+    text = text.replace(marker, '').trimStart();
+  }
+  return text;
+}
+
+/** Returns no options for text such as "km/h" or "DD/MM/YYYY", whose slashes do not separate any. */
+function splitOptions(text: string): string[] {
+  if (/^[dmy]{1,4}(?: ?\/ ?[dmy]{1,4}){1,2}$/i.test(text)) return [];
+  // The lookarounds keep "N/A" whole.
+  const parts = text.split(/(?<!\bN)\/|\/(?!A\b)/i);
+  if (/ \/ /.test(text)) return text.split(/ \/ ?|\/ /);
+  const isOptionList =
+    parts.length > 2 ||
+    / \/|\/ |^(?:y\/n|yes\/no|pass\/fail)$/i.test(text) ||
+    parts.every((part) => /^\p{Lu}./u.test(part));
+  return isOptionList ? parts : [];
+}
+
+/** Reads "Weather (Dry / Rain)" and "Weather ☐ Dry ☐ Rain". Options past a limit stay in the text. */
+function extractOptions(line: string): Pick<PastedLine, 'text' | 'options'> {
+  const match = /\(([^()]+)\)([?.]?)$/.exec(line);
+  const [text = '', ...parts] = match
+    ? [line.slice(0, match.index).trimEnd() + match[2], ...splitOptions(match[1] ?? '')]
+    : line.split(CHECKBOX);
+  const options = Array.from(new Set(parts.map(collapseWhitespace).filter(Boolean)));
+  const isValid =
+    text !== '' &&
+    options.length >= LIMITS.minOptionCount &&
+    options.length <= LIMITS.optionCount &&
+    options.every((option) => option.length <= LIMITS.optionLength);
+  return isValid
+    ? { text, options }
+    : { text: collapseWhitespace(line.replace(CHECKBOX, ' ')), options: [] };
+}
+
+function hasRequiredMark(text: string): boolean {
+  return TRAILING_MARKS.exec(text)?.[0].includes('*') ?? false;
+}
+
+function parseLine(rawLine: string): PastedLine {
+  const line = collapseWhitespace(
+    rawLine.replace(MARKER_COLUMN, '').replace(MARKDOWN_BOLD, '$1').replace(WRITING_LINE, ' ')
+  );
+  if (SECTION_MARKER.test(line)) {
+    const title = removeListMarkers(line.replace(SECTION_MARKER, '').trimStart());
+    return {
+      type: 'section',
+      text: title.replace(TRAILING_MARKS, ''),
+      isRequired: false,
+      options: [],
+    };
+  }
+  const question = removeListMarkers(line);
+  const { text, options } = extractOptions(question.replace(TRAILING_MARKS, ''));
+  return {
+    type: options.length > 0 ? 'singleChoice' : 'text',
+    text: text.replace(TRAILING_MARKS, ''),
+    // The asterisk can follow the options or precede them.
+    isRequired: hasRequiredMark(question) || hasRequiredMark(text),
+    options,
+  };
+}
+
+/** Reads a list of questions as it is copied from a document, a spreadsheet or an email. */
+export function parsePastedList(text: string): PastedLine[] {
+  return text
+    .normalize()
+    .replace(INVISIBLE_CHARACTERS, '')
+    .split(LINE_BREAK)
+    .map(parseLine)
+    .filter((line) => line.type === 'section' || line.text !== '');
+}
