@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useImportPicker } from '@/components/import/useImportPicker';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Header } from '@/components/ui/Header';
@@ -38,8 +39,10 @@ function renderRow(template: TemplateSummary): ReactElement {
 }
 
 export function TemplateListScreen(): ReactElement {
+  const importFile = useImportPicker();
   const actions = (
     <>
+      <IconButton icon="download-outline" label="Import from file" onPress={importFile.run} />
       <IconButton icon="add" label="New blank" onPress={openBlankTemplate} />
     </>
   );

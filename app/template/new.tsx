@@ -1,0 +1,1 @@
+export { BlankTemplateScreen as default } from '@/components/template-editor/TemplateEditorScreen';

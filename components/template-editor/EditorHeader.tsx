@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { goBack } from '@/components/app/navigation';
+import type { Action } from '@/components/app/useAction';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { Header } from '@/components/ui/Header';
+import { SPACING } from '@/constants/layout';
+import { getDraftName } from '@/lib/domain/editor/templateDraft';
+import type { EditorSession } from '@/store/editorSession';
+
+import type { EditorTab } from './editorNavigation';
+import { useTemplateSelector } from './useTemplateSelector';
+
+const TABS: { tab: EditorTab; label: string }[] = [
+  { tab: 'fields', label: 'Fields' },
+  { tab: 'details', label: 'Details' },
+  { tab: 'page', label: 'Header and footer' },
+];
+
+type EditorHeaderProps = {
+  session: EditorSession;
+  save: Action;
+  selectedTab: EditorTab;
+  onSelectTab: (tab: EditorTab) => void;
+};
+
+export function EditorHeader({
+  session,
+  save,
+  selectedTab,
+  onSelectTab,
+}: EditorHeaderProps): ReactElement {
+  return (
+    <Header
+      title={useTemplateSelector(session, getDraftName)}
+      onBack={goBack}
+      actions={<Button label="Save" isBusy={save.isRunning} onPress={save.run} />}
+    >
+      <ScrollView
+        horizontal
+        role="tablist"
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.tabs}
+      >
+        {TABS.map(({ tab, label }) => (
+          <Chip
+            key={tab}
+            role="tab"
+            label={label}
+            isSelected={tab === selectedTab}
+            style={styles.tab}
+            onPress={() => onSelectTab(tab)}
+          />
+        ))}
+      </ScrollView>
+    </Header>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { flexGrow: 1, gap: 6, padding: SPACING.sm, paddingTop: SPACING.xs },
+  tab: { flexGrow: 1, paddingHorizontal: SPACING.md },
+});

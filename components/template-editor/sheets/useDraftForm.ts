@@ -1,0 +1,89 @@
+import { FormApi, useSelector, type AnyFormApi } from '@tanstack/react-form';
+import { useEffect, useState } from 'react';
+import { shallow } from 'zustand/shallow';
+
+import { useRequiredContext } from '@/components/app/contexts';
+import { playHaptic } from '@/components/ui/haptics';
+import type { DraftErrors } from '@/lib/domain/editor/draftErrors';
+
+import { SetHasChangesContext } from './DraftSheet';
+
+type DraftFormOptions<Draft> = {
+  initialDraft: Draft;
+  /** A new draft starts incomplete, so the errors that it starts with wait for `validate`. */
+  isNew: boolean;
+  findErrors: (draft: Draft) => DraftErrors<Draft>;
+};
+
+export type DraftForm<Draft> = {
+  draft: Draft;
+  errors: DraftErrors<Draft>;
+  /** True from a failed `validate` until the errors are corrected. */
+  isRejected: boolean;
+  update: (changes: Partial<Draft>) => void;
+  /** Shows every error, and resolves with whether there is none. */
+  validate: () => Promise<boolean>;
+};
+
+function hasErrors(errors: object): boolean {
+  return Object.keys(errors).length > 0;
+}
+
+function omitErrors<Draft>(
+  errors: DraftErrors<Draft>,
+  omittedErrors: DraftErrors<Draft>
+): DraftErrors<Draft> {
+  const remainingErrors = { ...errors };
+  for (const property in omittedErrors) {
+    if (errors[property] === omittedErrors[property]) delete remainingErrors[property];
+  }
+  return remainingErrors;
+}
+
+/** The state of the form in a DraftSheet. Typing in it does not touch the template. */
+export function useDraftForm<Draft>({
+  initialDraft,
+  isNew,
+  findErrors,
+}: DraftFormOptions<Draft>): DraftForm<Draft> {
+  const [formApi] = useState<AnyFormApi>(
+    () =>
+      new FormApi({
+        defaultValues: { draft: initialDraft },
+        canSubmitWhenInvalid: true,
+        validators: {
+          onSubmit: ({ value }: { value: { draft: Draft } }) =>
+            Object.values(findErrors(value.draft))[0],
+        },
+      })
+  );
+  const [deferredErrors] = useState<DraftErrors<Draft>>(() =>
+    isNew ? findErrors(initialDraft) : {}
+  );
+  const draft: Draft = useSelector(formApi.store, (state) => state.values.draft);
+  const wasSubmitted = useSelector(formApi.store, (state) => state.submissionAttempts > 0);
+
+  const setHasChanges = useRequiredContext(SetHasChangesContext);
+  const hasChanges = !shallow(draft, initialDraft);
+  useEffect(() => {
+    setHasChanges(hasChanges);
+    return () => setHasChanges(false);
+  }, [hasChanges, setHasChanges]);
+
+  const errors = findErrors(draft);
+  return {
+    draft,
+    errors: wasSubmitted ? errors : omitErrors(errors, deferredErrors),
+    isRejected: wasSubmitted && hasErrors(errors),
+    update: (changes) =>
+      formApi.setFieldValue('draft', (current: Draft) => ({ ...current, ...changes }), {
+        dontUpdateMeta: true,
+        dontValidate: true,
+      }),
+    validate: async () => {
+      await formApi.handleSubmit();
+      if (!formApi.state.isValid) playHaptic('error');
+      return formApi.state.isValid;
+    },
+  };
+}
