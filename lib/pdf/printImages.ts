@@ -1,5 +1,3 @@
-import { encodeToBase64 } from '@cantoo/pdf-lib';
-
 import { getErrorCode } from '@/lib/domain/errors';
 import { getEvaluation } from '@/lib/domain/form/evaluateForm';
 import type { Attachment, Form } from '@/lib/domain/form/form';
@@ -37,8 +35,8 @@ async function loadPrintImage(
   const conversion = CONVERSIONS[kind];
   try {
     const sourceUri = documentFiles.getUri(filePath);
-    const { bytes, width, height } = await imageProcessor.convertImage(sourceUri, conversion);
-    return { uri: buildDataUri(conversion.format, encodeToBase64(bytes)), width, height };
+    const { base64, width, height } = await imageProcessor.convertToBase64(sourceUri, conversion);
+    return { uri: buildDataUri(conversion.format, base64), width, height };
   } catch (error) {
     if (getErrorCode(error) === 'imageUnreadable') return null;
     throw error;

@@ -1,28 +1,39 @@
 import { html, type Html } from '../html';
 
-/**
- * A unit of pagination. Only a `breakable` block continues on the next page. A `keepWithNext` block,
- * such as a heading, is on the page where the block after it starts. A `figure` is atomic and tall.
- */
-export type Block = { kind: 'keepWithNext' | 'atomic' | 'figure' | 'breakable'; content: Html };
+/** A unit of pagination. */
+export type Block =
+  /** Such as a heading. It is on the page where the block after it starts. */
+  | { kind: 'keepWithNext'; content: Html }
+  /** Short, and never split between pages. */
+  | { kind: 'atomic'; content: Html }
+  /** Needs the CSS length `startHeight` on the page where it starts. */
+  | { kind: 'tall'; content: Html; startHeight: string };
+
+/** For text or a table that may continue on the next page. */
+export function createBreakableBlock(content: Html): Block {
+  return { kind: 'tall', content, startHeight: '130px' };
+}
 
 /**
- * WebKit ignores `break-after: avoid`, so `keepWithNext` blocks share an unbreakable box with the
- * next block, or reserve room for its start if it is breakable.
+ * WebKit ignores `break-after: avoid`, so `keepWithNext` blocks share an unbreakable box with an
+ * atomic block. It does not move a box around a tall block, so there they reserve room for it.
  */
 export function joinBlocks(blocks: Block[]): Html {
   const groups: Html[] = [];
   let leading: Html[] = [];
-  for (const { kind, content } of blocks) {
-    if (kind === 'keepWithNext') {
-      leading.push(content);
+  for (const block of blocks) {
+    if (block.kind === 'keepWithNext') {
+      leading.push(block.content);
       continue;
     }
-    groups.push(
-      kind === 'breakable'
-        ? html`<div class="unbreakable reserve-room">${leading}</div>${content}`
-        : html`<div class="unbreakable">${leading}${content}</div>`
-    );
+    if (block.kind === 'atomic') {
+      groups.push(html`<div class="unbreakable">${leading}${block.content}</div>`);
+    } else if (leading.length > 0) {
+      const style = `--room: ${block.startHeight}`;
+      groups.push(html`<div class="reserve-room" style="${style}">${leading}</div>`, block.content);
+    } else {
+      groups.push(block.content);
+    }
     leading = [];
   }
   return html`${groups}${leading}`;

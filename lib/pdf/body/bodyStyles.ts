@@ -2,8 +2,8 @@ import { LIGHT_COLORS as COLORS } from '@/constants/colors';
 import { DEFAULT_ACCENT_COLOR, templateSchema } from '@/lib/domain/template/template';
 
 const PAGINATION_CSS = `
-.unbreakable, .row, .figures, .signatures, tr { break-inside: avoid; }
-.reserve-room { padding-bottom: 120px; margin-bottom: -120px; break-after: avoid; }
+.unbreakable, .reserve-room, .row, .figures, .signatures, tr { break-inside: avoid; }
+.reserve-room { padding-bottom: var(--room); margin-bottom: calc(-1 * var(--room)); break-after: avoid; }
 /* Padding or a rule after the last line could add a blank page. */
 body > .long-text:last-child { padding-bottom: 0; border-bottom: 0; }`;
 
@@ -52,13 +52,12 @@ td { padding: 6px 8px; vertical-align: top; }
 const FIGURE_CSS = `
 .figures { display: flex; justify-content: space-between; padding: 3px 0 7px; }
 h2 + .figures { padding-top: 10px; }
-.photo { width: 49%; }
-.scan { width: 100%; text-align: center; }
+.scan { text-align: center; }
 figure img { display: block; border-radius: 6px; }
 .scan img { margin: 0 auto; border: 1px solid ${COLORS.divider}; }
 figcaption { padding-top: 3px; }
 .placeholder { padding: 14px; border: 1px dashed ${COLORS.border}; border-radius: 6px; text-align: center; }
-figure .placeholder { padding: 48px 14px; }
+figure .placeholder { padding: 12% 0; }
 .signatures { display: flex; justify-content: space-between; padding: 10px 0 4px; }
 .signature { width: 47%; }
 .signature-line { display: flex; align-items: flex-end; height: 64px; margin-bottom: 4px; padding-bottom: 4px; border-bottom: 1px solid; }

@@ -1,7 +1,7 @@
 import type { EvaluatedField } from '@/lib/domain/form/evaluation';
 
 import { html, type Html } from '../html';
-import { estimateLineCount, groupAdjacent, type Block } from './blocks';
+import { createBreakableBlock, estimateLineCount, groupAdjacent, type Block } from './blocks';
 import type { BodyContext } from './bodyContext';
 import { renderFigureRows, renderSignatureRow } from './figures';
 import { getValueText, renderFlagNote, renderValue } from './values';
@@ -29,11 +29,9 @@ function renderLabelHeading({ field }: EvaluatedField): Block {
 }
 
 function renderLongText(text: string, isRuled: boolean): Block {
+  const content = html`<div class="text long-text ${isRuled && 'ruled'}">${text}</div>`;
   const isAtomic = estimateLineCount(text, FULL_WIDTH_LINE_LENGTH) <= MAX_ATOMIC_LINE_COUNT;
-  return {
-    kind: isAtomic ? 'atomic' : 'breakable',
-    content: html`<div class="text long-text ${isRuled && 'ruled'}">${text}</div>`,
-  };
+  return isAtomic ? { kind: 'atomic', content } : createBreakableBlock(content);
 }
 
 function renderRow({ field }: EvaluatedField, value: Html, isRuled: boolean): Html {
@@ -110,7 +108,9 @@ export function renderFields(context: BodyContext, items: EvaluatedField[]): Blo
     if (isSignature(item)) {
       // A page of signatures alone would not show what was signed.
       const previousBlock = blocks.at(-1);
-      if (previousBlock?.kind === 'atomic') previousBlock.kind = 'keepWithNext';
+      if (previousBlock?.kind === 'atomic') {
+        blocks[blocks.length - 1] = { ...previousBlock, kind: 'keepWithNext' };
+      }
       blocks.push(renderSignatureRow(context, group));
     } else {
       blocks.push(...renderField(context, item, item === total));

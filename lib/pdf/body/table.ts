@@ -2,7 +2,7 @@ import type { EvaluatedField, EvaluatedRow } from '@/lib/domain/form/evaluation'
 import { isNumericField } from '@/lib/domain/template/field';
 
 import { html, type Html } from '../html';
-import type { Block } from './blocks';
+import { createBreakableBlock, type Block } from './blocks';
 import type { BodyContext } from './bodyContext';
 import { getFigureName } from './figures';
 import type { TableColumn } from './tableColumns';
@@ -44,5 +44,7 @@ export function renderTable(
     <thead><tr class="ruled">${headerCells}</tr></thead>
     <tbody>${rows.map((row) => renderTableRow(context, columns, row))}</tbody>
   </table>`;
-  return { kind: rows.length <= MAX_ATOMIC_ROW_COUNT ? 'atomic' : 'breakable', content };
+  return rows.length <= MAX_ATOMIC_ROW_COUNT
+    ? { kind: 'atomic', content }
+    : createBreakableBlock(content);
 }
