@@ -28,7 +28,7 @@ describe('a file from another app', () => {
 
   it('opens one preview at a cold start, although the launch URL arrives twice', async () => {
     jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(uri);
-    renderApp(context, uri);
+    renderApp(context, redirectSystemPath({ path: uri, initial: true }));
 
     await pressControl('Cancel');
 
@@ -54,7 +54,7 @@ describe('a file from another app', () => {
   });
 
   it('opens the imported form and deletes the Inbox copy', async () => {
-    renderApp(context, uri);
+    renderApp(context, redirectSystemPath({ path: uri, initial: true }));
 
     await pressControl('Import');
 
