@@ -12,7 +12,8 @@ export type PastedLine = {
 };
 
 const LINE_BREAK = /[\n\r\v\f\u0085\u2028\u2029]/;
-const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u2060\ufeff]/g;
+// Terminal color codes, control characters that are not whitespace, and zero-width characters.
+const INVISIBLE_CHARACTERS = /\x1b\[[\d;]*m|[\0-\x08\x0e-\x1f\x7f\u00ad\u200b\u2060\ufeff]/g;
 const MARKDOWN_BOLD = /\*\*([^*]+)\*\*/g;
 const CHECKBOX = /[☐☑☒□▢❏❑◻⬜]\ufe0f?|\[[ x✓]?\]|\( \)/gi;
 const WRITING_LINE = /_{2,}(?: ?[/:-] ?_+)*|\.{3,}|…[….]*|-{3,}/g;
@@ -50,17 +51,22 @@ function removeListMarkers(line: string): string {
   return text;
 }
 
+const DATE_PART = /^(?: ?[dmy]{2,4} ?|day|month|year)$/i;
+const UNIT_SYMBOL = /^[a-z]{1,2}\d?$/;
+const SLASH_OUTSIDE_NA = /(?<!\bN)\/|\/(?!A\b)/i;
+
 /** Returns no options for text such as "km/h" or "DD/MM/YYYY", whose slashes do not separate any. */
 function splitOptions(text: string): string[] {
-  if (/^[dmy]{1,4}(?: ?\/ ?[dmy]{1,4}){1,2}$/i.test(text)) return [];
-  // The lookarounds keep "N/A" whole.
-  const parts = text.split(/(?<!\bN)\/|\/(?!A\b)/i);
-  if (/ \/ /.test(text)) return text.split(/ \/ ?|\/ /);
-  const isOptionList =
-    parts.length > 2 ||
-    / \/|\/ |^(?:y\/n|yes\/no|pass\/fail)$/i.test(text) ||
-    parts.every((part) => /^\p{Lu}./u.test(part));
-  return isOptionList ? parts : [];
+  const parts = text.split(SLASH_OUTSIDE_NA);
+  if (parts.every((part) => DATE_PART.test(part))) return [];
+  if (text.includes(' / ')) return text.split(/ \/ ?|\/ /);
+  const hasSpacedSlash = / \/|\/ /.test(text);
+  const isCommonPair = /^(?:y\/n|yes\/no|pass\/fail)\b/i.test(text);
+  const isWordList =
+    parts.length > 2
+      ? !parts.some((part) => UNIT_SYMBOL.test(part))
+      : parts.every((part) => /^\p{Lu}./u.test(part));
+  return hasSpacedSlash || isCommonPair || isWordList ? parts : [];
 }
 
 /** Reads "Weather (Dry / Rain)" and "Weather ☐ Dry ☐ Rain". Options past a limit stay in the text. */
