@@ -30,6 +30,20 @@ export class EditorPage {
     await this.app.openTab('Fields');
   }
 
+  async chooseLogo(imagePath: string) {
+    await this.app.openTab('Header and footer');
+    const fileChooser = this.app.page.waitForEvent('filechooser');
+    await this.app.pressButton('Choose logo');
+    await (await fileChooser).setFiles(imagePath);
+    await expect(this.app.getControl('Remove logo')).toBeVisible();
+  }
+
+  /** Leaves the Add section sheet open. */
+  async startSection(title: string) {
+    await this.app.pressButton('Add section');
+    await this.app.getInput('Section title').fill(title);
+  }
+
   /** Leaves the Add field sheet open. */
   async startField(sectionTitle: string, typeName: string, label: string) {
     await this.app.pressButton(`Add field to ${sectionTitle}`);

@@ -10,6 +10,7 @@ import { TextField } from '@/components/ui/TextField';
 import { SPACING } from '@/constants/layout';
 import { FOOTER_TOKENS, type FooterTokenValues } from '@/lib/domain/footerTokens';
 import type { FooterItem } from '@/lib/domain/template/template';
+import { useSettingsStore } from '@/store/settingsStore';
 
 export const FOOTER_ALIGNMENTS = [
   { value: 'left', label: 'Left' },
@@ -42,6 +43,8 @@ export function FooterItemEditor({
 }: FooterItemEditorProps): ReactElement {
   const label = `Footer item ${itemNumber}`;
   const cursorIndexRef = useRef<number>(undefined);
+  const hasAuthorName = useSettingsStore(({ authorName }) => authorName !== '');
+  const lacksAuthorName = !hasAuthorName && item.text.includes('{author}');
 
   function insertToken(token: string): void {
     const index = cursorIndexRef.current ?? item.text.length;
@@ -55,6 +58,7 @@ export function FooterItemEditor({
       <TextField
         label={label}
         placeholder="Type, or tap below to insert"
+        helpText={lacksAuthorName ? 'Add your author name in Settings for it to print.' : undefined}
         value={item.text}
         errorMessage={errorMessage}
         autoCorrect={false}

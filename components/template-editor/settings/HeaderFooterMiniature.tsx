@@ -24,7 +24,7 @@ export function HeaderFooterMiniature({ template }: { template: Template }): Rea
     page: '1',
     pages: '2',
     date: formatInstant(getCurrentTime().toISOString(), 'date', locale),
-    author: authorName || '(author name in Settings)',
+    author: authorName || 'Author name',
     title: getDraftName(template),
   };
   return (

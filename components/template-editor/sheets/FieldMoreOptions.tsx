@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { Labeled } from '@/components/ui/Labeled';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
 import type { FieldDraft } from '@/lib/domain/editor/fieldDraft';
@@ -11,7 +12,6 @@ import { getDecimalPlaces } from '@/lib/domain/template/formatValue';
 import { ConditionEditor } from './ConditionEditor';
 import { RangeEditor } from './RangeEditor';
 import type { DraftForm } from './useDraftForm';
-import { ChipGroup } from '../controls/ChipGroup';
 import { MoreOptions } from '../controls/MoreOptions';
 
 const PROPERTIES = ['unit', 'expectedMin', 'expectedMax', 'visibilityCondition'] as const;
@@ -19,9 +19,9 @@ const UNIT_POSITIONS = [
   { value: 'before', label: 'Before the number' },
   { value: 'after', label: 'After the number' },
 ] as const;
-const DECIMAL_PLACES = Array.from({ length: LIMITS.decimalPlaces + 1 }, (_, value) => ({
-  value,
-  label: String(value),
+const DECIMAL_PLACES = Array.from({ length: LIMITS.decimalPlaces + 1 }, (_, count) => ({
+  value: String(count),
+  label: String(count),
 }));
 
 type FieldMoreOptionsProps = { form: DraftForm<FieldDraft>; field: Field; scope: RuleScope };
@@ -53,12 +53,14 @@ export function FieldMoreOptions({ form, field, scope }: FieldMoreOptionsProps):
               onChange={(unitPosition) => update({ unitPosition })}
             />
           )}
-          <ChipGroup
-            label="Decimal places"
-            options={DECIMAL_PLACES}
-            value={getDecimalPlaces(field)}
-            onChange={(decimalPlaces) => update({ decimalPlaces })}
-          />
+          <Labeled label="Decimal places">
+            <SegmentedControl
+              label="Decimal places"
+              options={DECIMAL_PLACES}
+              value={String(getDecimalPlaces(field))}
+              onChange={(count) => update({ decimalPlaces: Number(count) })}
+            />
+          </Labeled>
           <RangeEditor form={form} range="expected" />
         </>
       )}
