@@ -1,4 +1,5 @@
-/* In a window narrower than 900 px the app fills the window, as it does on a phone or tablet. */
+/** In a window narrower than 900 px the app fills the window, as it does on a phone or tablet. */
+export const PHONE_FRAME_CSS = `
 .workspace,
 .phone {
   display: flex;
@@ -71,3 +72,4 @@
     gap: 8px;
   }
 }
+`;
