@@ -89,6 +89,11 @@ function assertAttachmentsValid(
     attachments.map(({ id }) => id),
     'attachment id'
   );
+  // Each attachment becomes its own file, so a shared entry would multiply the size limit.
+  assertUnique(
+    attachments.map(({ entryName }) => entryName),
+    'entryName'
+  );
   for (const attachment of attachments) {
     const { type } = resolveField(attachment);
     if (!FIELD_TYPES_BY_ATTACHMENT_KIND[attachment.kind].includes(type)) {

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
+import { countUserRecords } from '@/lib/database/recordRepository';
 import { getErrorCode } from '@/lib/domain/errors';
+import { loadForm } from '@/lib/services/forms';
+import { previewImport } from '@/lib/services/importFile';
+import { loadTemplate } from '@/lib/services/templates';
 import { encodeFormArchive } from '@/lib/transfer/formArchive';
 import { encodeTemplateFile } from '@/lib/transfer/templateFile';
-import { countUserRecords } from '@/lib/database/recordRepository';
-import { loadForm } from '@/lib/services/forms';
-import { loadTemplate } from '@/lib/services/templates';
-import { previewImport } from '@/lib/services/importFile';
 
 import { formWithFilesArbitrary } from '../../support/formArbitraries';
 import { createTestContext, listStoredFiles } from '../../support/services';

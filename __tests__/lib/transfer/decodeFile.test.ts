@@ -150,6 +150,10 @@ describe('a form archive', () => {
       'an entry that is not an image',
       ({ form }, zip) => zip.file(form.attachments[0].entryName, '<svg/>'),
     ],
+    [
+      'two attachments with one entry',
+      ({ form }) => form.attachments.push({ ...form.attachments[0], id: randomUUID() }),
+    ],
     ['an id that is a path', ({ form }) => (form.id = '../forms')],
   ])('refuses %s', async (_name, edit) => {
     await expect(decodeSharedFile(await editArchive(archive, edit))).rejects.toMatchObject({

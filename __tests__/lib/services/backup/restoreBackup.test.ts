@@ -2,9 +2,9 @@ import { rmSync, truncateSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { raiseFormCounter } from '@/lib/database/formCounterRepository';
+import { readSettings } from '@/lib/database/settingsRepository';
 import { getErrorCode } from '@/lib/domain/errors';
 import { renameForm } from '@/lib/domain/form/formLifecycle';
-import { readSettings } from '@/lib/database/settingsRepository';
 import { createForm, deleteForms, updateStoredForm } from '@/lib/services/forms';
 import { saveSettings } from '@/lib/services/settings';
 import { saveTemplate } from '@/lib/services/templates';
