@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native-paper';
 
 import { useServices } from '@/components/app/contexts';
 import { goBack } from '@/components/app/navigation';
@@ -38,6 +39,7 @@ export function DetailActions({ form }: { form: Form }): ReactElement {
 
   return (
     <>
+      {share.isRunning && <ActivityIndicator aria-label="Preparing the form" size={20} />}
       <IconButton icon="create-outline" label="Edit" onPress={edit.run} />
       <MenuButton
         label="More actions"

@@ -31,7 +31,7 @@ export function StoreResultBanner({ state, runOperation }: PaywallActions): Reac
           tone="warning"
           icon="hourglass-outline"
           title={state.status === 'pending' ? 'Awaiting approval' : 'Still awaiting approval'}
-          message="Sharing starts as soon as the store confirms your purchase."
+          message="You can share once the store confirms your purchase."
           action={{ label: 'Check again', onPress: () => runOperation('checkApproval') }}
         />
       );

@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { useServices } from '@/components/app/contexts';
 import { goBack } from '@/components/app/navigation';
 import { useAction } from '@/components/app/useAction';
+import { useForegroundEffect } from '@/components/app/useForegroundEffect';
 import { playHaptic } from '@/components/ui/haptics';
 import type { ServiceContext } from '@/lib/services/context';
 import { recordError } from '@/lib/services/diagnostics';
@@ -62,6 +63,11 @@ export function usePaywallActions(): PaywallActions {
       setState({ status: 'error', operation, error });
       void recordError(context, operation, error);
     }
+  });
+
+  // A pending payment is often completed in another app.
+  useForegroundEffect(() => {
+    if (state.status === 'pending' || state.status === 'stillPending') action.run('checkApproval');
   });
 
   return { state, runOperation: action.run };

@@ -7,8 +7,9 @@ const DEFAULT_BASE_NAME = 'Untitled';
 const PATH_SEPARATORS = /[/\\|]|(?<=\d):(?=\d)/g;
 // Reserved on FAT and NTFS, or not allowed unescaped in the path of a file URI.
 const RESERVED_CHARACTERS = /[:*?"<>#%^`[\]{}\p{Cc}]/gu;
-// Unpaired surrogates, and the direction controls that can disguise an extension.
-const INVISIBLE_CHARACTERS = /[\p{Cs}\u200e\u200f\u202a-\u202e\u2066-\u2069]/gu;
+// These can disguise an extension.
+const DIRECTION_CONTROLS = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/gu;
+const UNPAIRED_SURROGATE = /^[\ud800-\udfff]$/;
 const WINDOWS_DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
 
 function truncateToBytes(text: string, maxByteCount: number): string {
@@ -27,9 +28,11 @@ function truncateToBytes(text: string, maxByteCount: number): string {
 /** Converts the user's text `name` to a readable file name that is valid on every common system. */
 export function buildFileName(name: string, extension: string): string {
   const sanitizedName = collapseWhitespace(
-    name
+    Array.from(name)
+      .filter((character) => !UNPAIRED_SURROGATE.test(character))
+      .join('')
       .normalize('NFC')
-      .replace(INVISIBLE_CHARACTERS, '')
+      .replace(DIRECTION_CONTROLS, '')
       .replace(PATH_SEPARATORS, '-')
       .replace(RESERVED_CHARACTERS, ' ')
   ).replace(/^[. ]+/, '');

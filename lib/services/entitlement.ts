@@ -43,7 +43,10 @@ async function cacheStatus(
   const entitlement = { ...status, lastCheckedAt: context.getCurrentTime().toISOString() };
   if (requestNumber > requestSequence.lastCached) {
     requestSequence.lastCached = requestNumber;
-    await context.database.write((connection) => replaceEntitlement(connection, entitlement));
+    // A failed write must not make a completed purchase look like a store error.
+    await context.database
+      .write((connection) => replaceEntitlement(connection, entitlement))
+      .catch((error: unknown) => recordError(context, 'cacheEntitlement', error));
   }
   return entitlement;
 }

@@ -27,7 +27,7 @@ function Select<Value extends string>({
         onChange={(event) => onChange(event.target.value as Value)}
       >
         {options.map((option) => (
-          <option key={option}>{option}</option>
+          <option key={option} value={option} label={option} />
         ))}
       </select>
     </label>
