@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '@/components/app/contexts';
 import { useAction } from '@/components/app/useAction';
+import { BackupRow } from '@/components/backup/BackupRow';
 import { RowCard } from '@/components/ui/Card';
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { Header } from '@/components/ui/Header';
@@ -38,6 +39,7 @@ export function SettingsScreen(): ReactElement {
         <PdfSettingsCard />
         <GroupHeading title="Data and help" />
         <RowCard>
+          <BackupRow />
           <NavigationRow title="Help" path="/help" />
           <SwitchRow
             title="Diagnostics"
