@@ -6,7 +6,7 @@ import { formatCount, joinParts } from '../text';
 import { isEntitlementExpired } from './sharingGate';
 import type { Entitlement } from './subscription';
 
-export type SubscriptionSummary = {
+type SubscriptionSummary = {
   state: 'inactive' | 'trial' | 'subscribed' | 'unconfirmed';
   title: string;
   detail: string;

@@ -7,7 +7,7 @@ const OFFLINE_GRACE_PERIOD_MS = 7 * millisecondsInDay;
 const LONGEST_BILLING_PERIOD_MS = 31 * millisecondsInDay;
 
 /** After `refresh` the store's answer decides. If the store fails, the offline decision applies. */
-export type GateDecision = 'allow' | 'refresh' | 'paywall';
+type GateDecision = 'allow' | 'refresh' | 'paywall';
 
 /** Without `expiresAt`, the confirmed period ends at most one billing period after the check. */
 function getExpiryTimeMs({ expiresAt, lastCheckedAt }: Entitlement): number {
