@@ -78,6 +78,7 @@ export function formatRange(
 ): string {
   if (min === undefined) return max === undefined ? '' : `${formatNumber(max, locale)} or less`;
   if (max === undefined) return `${formatNumber(min, locale)} or more`;
+  if (min === max) return formatNumber(min, locale);
   return `${formatNumber(min, locale)} to ${formatNumber(max, locale)}`;
 }
 

@@ -27,8 +27,11 @@ function formatQuantity(
 ): string {
   const decimalPlaces = getDecimalPlaces(field);
   if (!field.unit) return formatNumber(value, locale, decimalPlaces);
-  if (field.unitPosition !== 'before')
-    return `${formatNumber(value, locale, decimalPlaces)} ${field.unit}`;
+  if (field.unitPosition !== 'before') {
+    return [formatNumber(value, locale, decimalPlaces), field.unit].join(
+      field.unit === '%' ? '' : ' '
+    );
+  }
   const sign = value < 0 ? '-' : '';
   const separator = /[a-z]$/i.test(field.unit) ? ' ' : '';
   return `${sign}${field.unit}${separator}${formatNumber(Math.abs(value), locale, decimalPlaces)}`;
