@@ -89,7 +89,7 @@ export function ImportPreviewScreen({ preview }: { preview: ImportPreview }): Re
                 tone="accent"
                 icon="copy-outline"
                 title={`You already have this ${bundle.kind}`}
-                message="It will be imported as a copy. Yours stays as it is."
+                message="Import adds a copy. Yours stays as it is."
               />
             )}
             <FileOverviewCard bundle={bundle} />
@@ -97,7 +97,7 @@ export function ImportPreviewScreen({ preview }: { preview: ImportPreview }): Re
               <RowCard>
                 <SwitchRow
                   title="Add its template to My templates"
-                  subtitle="So you can fill in new forms like this one."
+                  subtitle="To fill in more forms like this one."
                   isOn={shouldAddTemplate}
                   onChange={setShouldAddTemplate}
                 />

@@ -25,7 +25,7 @@ export const serializedTemplateSchema = templateSchema.extend({
   createdAt: instantSchema.optional(),
   updatedAt: instantSchema.optional(),
 });
-export type SerializedTemplate = z.infer<typeof serializedTemplateSchema>;
+type SerializedTemplate = z.infer<typeof serializedTemplateSchema>;
 
 const templateFileSchema = z.object({ template: serializedTemplateSchema });
 
