@@ -49,9 +49,9 @@ export class AppPage {
     await this.pressButton(item);
   }
 
-  /** Waits until the database has no open transaction. */
+  /** Waits until the database has run every queued statement. */
   async waitForWrites() {
-    await expect(this.page.locator('body')).toHaveAttribute('data-is-writing', 'false');
+    await expect(this.page.locator('body')).toHaveAttribute('data-is-database-busy', 'false');
   }
 
   /** From the Forms tab. */

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { DeviceControls } from './DeviceControls';
+import { GeneratedDataControls } from './GeneratedDataControls';
 import { StoreControls } from './StoreControls';
 
 export function ControlPanel(): ReactElement {
@@ -9,6 +10,7 @@ export function ControlPanel(): ReactElement {
       <h2>Simulated device</h2>
       <DeviceControls />
       <StoreControls />
+      <GeneratedDataControls />
     </aside>
   );
 }

@@ -3,21 +3,25 @@ import type { SqlConnection } from '@/lib/ports/database';
 
 import { useDeviceState } from '../control-panel/deviceState';
 
+/** Publishes whether a statement is running, so that tests and benchmarks can wait for a save. */
+async function trackStatement<Result>(statement: Promise<Result>): Promise<Result> {
+  document.body.dataset.isDatabaseBusy = 'true';
+  try {
+    return await statement;
+  } finally {
+    document.body.dataset.isDatabaseBusy = 'false';
+  }
+}
+
 /** expo-sqlite's own web build, with writes that fail while the disk is simulated as full. */
 export async function openBrowserConnection(): Promise<SqlConnection> {
   const connection = await openSqliteConnection();
   return {
-    ...connection,
-    // Publishes whether a transaction is open, so that a test can wait for it before a reload.
-    async execute(sql) {
-      document.body.dataset.isWriting = 'true';
-      await connection.execute(sql);
-      document.body.dataset.isWriting = String(sql.startsWith('BEGIN'));
-    },
+    execute: (sql) => trackStatement(connection.execute(sql)),
+    query: (sql, parameters) => trackStatement(connection.query(sql, parameters)),
     async run(sql, parameters) {
-      if (useDeviceState.getState().isDiskFull)
-        throw new Error('Error code 13: database or disk is full');
-      await connection.run(sql, parameters);
+      if (useDeviceState.getState().isDiskFull) throw new Error('database or disk is full');
+      await trackStatement(connection.run(sql, parameters));
     },
   };
 }
