@@ -6,13 +6,14 @@ import path from 'node:path';
 
 const PLATFORMS = ['ios', 'android'];
 
+// The Hermes compiler has no build for Linux on Arm.
+const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
+
 function exportBundles(projectDirectory: string, outputDirectory: string): void {
   const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  // The Hermes compiler has no build for Linux on Arm, so the bundles stay JavaScript.
   const options = [
     ...platformArguments,
-    '--no-bytecode',
-    '--no-minify',
+    ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
     '--source-maps',
     '--output-dir',
     outputDirectory,

@@ -14,6 +14,7 @@ import { FONT_ASSETS } from '@/constants/typography';
 
 import { ServicesContext } from './contexts';
 import { FatalErrorScreen } from './FatalErrorScreen';
+import { RenderErrorBoundary } from './RenderErrorBoundary';
 import { RootNavigator } from './RootNavigator';
 import { useStartup } from './useStartup';
 
@@ -30,17 +31,19 @@ export function RootLayout(): ReactElement | null {
     return <FatalErrorScreen error={startup.error} retry={startup.retry} />;
   return (
     <ServicesContext value={startup.context}>
-      <GestureHandlerRootView>
-        <KeyboardProvider>
-          <ThemeProvider>
-            <OverlayHost>
-              <RootNavigator />
-              <DialogHost />
-            </OverlayHost>
-            <ToastHost />
-          </ThemeProvider>
-        </KeyboardProvider>
-      </GestureHandlerRootView>
+      <RenderErrorBoundary context={startup.context}>
+        <GestureHandlerRootView>
+          <KeyboardProvider>
+            <ThemeProvider>
+              <OverlayHost>
+                <RootNavigator />
+                <DialogHost />
+              </OverlayHost>
+              <ToastHost />
+            </ThemeProvider>
+          </KeyboardProvider>
+        </GestureHandlerRootView>
+      </RenderErrorBoundary>
     </ServicesContext>
   );
 }

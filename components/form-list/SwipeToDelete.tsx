@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -14,12 +14,15 @@ type SwipeToDeleteProps = { isEnabled: boolean; onDelete: () => void; children: 
 export function SwipeToDelete({ isEnabled, onDelete, children }: SwipeToDeleteProps): ReactElement {
   const colors = useColors();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
   return (
     <Swipeable
       ref={swipeableRef}
       enabled={isEnabled}
       overshootRight={false}
       containerStyle={styles.container}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={() => swipeableRef.current?.close()}
       onSwipeableWillOpen={() => onDelete()}
       renderRightActions={() => (
@@ -35,13 +38,15 @@ export function SwipeToDelete({ isEnabled, onDelete, children }: SwipeToDeletePr
         </View>
       )}
     >
-      {children}
+      <View style={isSwiping && styles.swiping}>{children}</View>
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
   container: { overflow: 'visible' },
+  // The end of a swipe must not also press the row.
+  swiping: { pointerEvents: 'none' },
   actionArea: { width: 104, paddingLeft: SPACING.sm },
   action: { flex: 1, borderRadius: RADIUS.card },
 });

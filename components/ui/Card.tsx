@@ -10,11 +10,10 @@ type CardProps = { children: ReactNode; style?: StyleProp<ViewStyle> };
 
 function useCardSurface(gradientDegrees: number): ViewStyle {
   const colors = useColors();
-  return {
-    backgroundColor: colors.card,
-    borderColor: colors.outline,
-    experimental_backgroundImage: `linear-gradient(${gradientDegrees}deg, ${colors.card}, ${colors.cardEnd})`,
-  };
+  const gradient = `linear-gradient(${gradientDegrees}deg, ${colors.card}, ${colors.cardEnd})`;
+  // The standard name of the style, and the one that React Native 0.86 still uses.
+  const gradientStyle = { backgroundImage: gradient, experimental_backgroundImage: gradient };
+  return { backgroundColor: colors.card, borderColor: colors.outline, ...gradientStyle };
 }
 
 /** A padded card that stacks its children. */

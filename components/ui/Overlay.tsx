@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffectEvent, useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -41,12 +42,14 @@ type OverlayProps = {
 export function Overlay({ label, isActive = true, onClose, children }: OverlayProps): ReactElement {
   const { interceptBackPress } = useViews();
   const id = useId();
+  // A file from another app can open a screen over this one. The overlay then waits, with its state.
+  const isScreenFocused = useIsFocused();
   const isOnTop = useOverlayStack(({ ids }) => ids.at(-1) === id);
   const handleBackPress = useEffectEvent(onClose);
 
   // A layout effect runs before the portal mounts `children`, so an autoFocus input keeps its keyboard.
   useLayoutEffect(() => {
-    if (!isActive) return undefined;
+    if (!isActive || !isScreenFocused) return undefined;
     Keyboard.dismiss();
     // An earlier toast would cover the overlay's controls.
     useToastStore.setState({ toast: null });
@@ -56,7 +59,7 @@ export function Overlay({ label, isActive = true, onClose, children }: OverlayPr
       unsubscribe();
       useOverlayStack.setState(({ ids }) => ({ ids: ids.filter((openId) => openId !== id) }));
     };
-  }, [id, isActive, interceptBackPress]);
+  }, [id, isActive, isScreenFocused, interceptBackPress]);
 
   return (
     <Portal>
@@ -65,7 +68,11 @@ export function Overlay({ label, isActive = true, onClose, children }: OverlayPr
         aria-label={label}
         aria-hidden={!isOnTop}
         onAccessibilityEscape={onClose}
-        style={[StyleSheet.absoluteFill, !isActive && styles.inactive]}
+        style={[
+          StyleSheet.absoluteFill,
+          !isActive && styles.inactive,
+          !isScreenFocused && styles.hidden,
+        ]}
       >
         {children}
       </View>
@@ -73,4 +80,7 @@ export function Overlay({ label, isActive = true, onClose, children }: OverlayPr
   );
 }
 
-const styles = StyleSheet.create({ inactive: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  inactive: { pointerEvents: 'none' },
+  hidden: { display: 'none' },
+});

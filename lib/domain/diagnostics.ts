@@ -15,5 +15,6 @@ export function describeError(error: unknown): string {
   return [
     `${error.name} (${getErrorCode(error) ?? 'no code'})`,
     ...functionNames.slice(0, MAX_FRAME_COUNT),
+    ...(error.cause === undefined ? [] : [`Caused by ${describeError(error.cause)}`]),
   ].join('\n');
 }
