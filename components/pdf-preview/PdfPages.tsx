@@ -1,5 +1,5 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useServices, useViews } from '@/components/app/contexts';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -33,17 +33,19 @@ export function PdfPages({ uri, pageCount }: { uri: string; pageCount: number })
 
   if (hasViewerFailed) {
     return (
-      <EmptyState
-        icon="eye-off-outline"
-        tone="warning"
-        title="The pages can't be shown here"
-        message="Your PDF is ready. Only this preview didn't load."
-        action={{
-          label: 'Reload preview',
-          variant: 'tonal',
-          onPress: () => setHasViewerFailed(false),
-        }}
-      />
+      <ScrollView contentContainerStyle={[styles.failure, { paddingBottom }]}>
+        <EmptyState
+          icon="eye-off-outline"
+          tone="warning"
+          title="The pages can't be shown here"
+          message="Your PDF is ready. Only this preview didn't load."
+          action={{
+            label: 'Reload preview',
+            variant: 'tonal',
+            onPress: () => setHasViewerFailed(false),
+          }}
+        />
+      </ScrollView>
     );
   }
   return (
@@ -76,6 +78,7 @@ export function PdfPages({ uri, pageCount }: { uri: string; pageCount: number })
 }
 
 const styles = StyleSheet.create({
+  failure: { flexGrow: 1 },
   controls: {
     position: 'absolute',
     alignSelf: 'center',

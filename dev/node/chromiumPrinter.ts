@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import type { Browser } from 'playwright-core';
+import type { Browser, Page } from 'playwright-core';
 
 import { getChromiumPath } from './chromium';
 import { requireNodeModule } from './requireNodeModule';
@@ -13,11 +13,16 @@ const FONT_FILE_NAMES: Record<PdfFontWeight, string> = {
 const POINTS_PER_INCH = 72;
 
 let browserPromise: Promise<Browser> | undefined;
+// Opening a page starts a process, which takes longer than most prints.
+let idlePages: Page[] = [];
 
 async function launchBrowser(): Promise<Browser> {
   const { chromium }: typeof import('playwright-core') = requireNodeModule('playwright-core');
   const browser = await chromium.launch({ executablePath: getChromiumPath() });
-  browser.on('disconnected', () => (browserPromise = undefined));
+  browser.on('disconnected', () => {
+    browserPromise = undefined;
+    idlePages = [];
+  });
   return browser;
 }
 
@@ -37,16 +42,20 @@ export async function closeChromium(): Promise<void> {
 /** Prints as Android's WebView does, with JavaScript and the network off. */
 export const chromiumPrinter: PdfPrinter = {
   async printHtml(request) {
-    const page = await (await getBrowser()).newPage({ javaScriptEnabled: false, offline: true });
+    const browser = await getBrowser();
+    const page =
+      idlePages.pop() ?? (await browser.newPage({ javaScriptEnabled: false, offline: true }));
     try {
       await page.setContent(addPageMarginRule(request));
       const pdf = await page.pdf({
         width: `${request.width / POINTS_PER_INCH}in`,
         height: `${request.height / POINTS_PER_INCH}in`,
       });
+      idlePages.push(page);
       return new Uint8Array(pdf);
-    } finally {
+    } catch (error) {
       await page.close();
+      throw error;
     }
   },
   readFontBase64: (weight) =>

@@ -11,7 +11,7 @@ export const PAGE_DIMENSIONS: Record<PageSize, Size> = {
 export const MARGIN_TOP = 44;
 
 /** Tried in order until the footer fits. */
-export const BOTTOM_MARGINS = [58, 94, 150, 300];
+export const BOTTOM_MARGINS = [58, 94, 140, 210, 320, 480];
 
 /** A percentage of the page width, because a CSS pixel is 0.8 pt on iOS and 0.75 pt on Android. */
 export const SIDE_MARGIN_PERCENT = 7.5;

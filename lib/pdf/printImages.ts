@@ -14,10 +14,10 @@ export type PrintImages = Map<string, PrintImage>;
 
 type ImageSource = { filePath: string; kind: Attachment['kind'] | 'logo' };
 
-// A photo's long edge prints at 3.5 inches at most, where 900 px is about 250 ppi.
+// A photo's long edge prints at 3.5 inches at most, where 840 px is about 240 ppi.
 // The other kinds keep their stored size.
 const CONVERSIONS: Record<ImageSource['kind'], ImageConversion> = {
-  photo: { maxLongEdge: 900, format: 'jpeg', quality: 0.75 },
+  photo: { maxLongEdge: 840, format: 'jpeg', quality: 0.75 },
   scan: { maxLongEdge: 2000, format: 'jpeg', quality: 0.8 },
   signature: { maxLongEdge: 1000, format: 'png', quality: 1 },
   logo: { maxLongEdge: 600, format: 'png', quality: 1 },

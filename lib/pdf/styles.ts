@@ -7,8 +7,8 @@ import { SIDE_MARGIN_PERCENT } from './pageGeometry';
 export type FontData = Record<PdfFontWeight, string>;
 
 /**
- * A phone prints as soon as the page has loaded. An inline font needs no request, and `swap` makes
- * a font that is late all the same print as the fallback instead of as blank text.
+ * A phone prints as soon as the page has loaded. An inline font needs no request. If it has not
+ * been decoded by then, `swap` prints the fallback font instead of blank text.
  */
 function buildFontFace(weight: number, base64: string): string {
   return `@font-face { font-family: Nunito; font-weight: ${weight}; font-display: swap; src: url(data:font/ttf;base64,${base64}); }`;
@@ -20,7 +20,7 @@ export function buildBaseCss(fonts: FontData): string {
 ${buildFontFace(400, fonts.regular)}
 ${buildFontFace(700, fonts.bold)}
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-html { -webkit-text-size-adjust: none; }
+html { color-scheme: only light; -webkit-text-size-adjust: none; }
 body { padding: 0 ${SIDE_MARGIN_PERCENT}%; color: ${COLORS.text}; font: 13px/1.55 Nunito, sans-serif; text-align: left; }
 /* A ligature is one character in the PDF, so a search for "fire" would miss it in some readers. */
 body { font-variant-ligatures: no-common-ligatures; }

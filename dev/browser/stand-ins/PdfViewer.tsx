@@ -52,7 +52,8 @@ function PageCanvas({ page, scale, onError }: PageCanvasProps): ReactElement {
 function usePdfPages(uri: string, onError: PdfViewerProps['onError']): PDFPageProxy[] {
   const [pages, setPages] = useState<PDFPageProxy[]>([]);
   useEffect(() => {
-    const loadingTask = getDocument({ url: uri });
+    // Glyphs drawn as paths stay smooth at small sizes, where hinting would distort them.
+    const loadingTask = getDocument({ url: uri, disableFontFace: true });
     loadingTask.promise
       .then((pdf) =>
         Promise.all(Array.from({ length: pdf.numPages }, (_, index) => pdf.getPage(index + 1)))
