@@ -160,6 +160,17 @@ describe.each(PAGE_SIZES)('on %s', (pageSize) => {
     );
   });
 
+  it('keeps each short section on one page', async () => {
+    const sections = listNumberedWords('heading', 12).map((title) => {
+      const signature = buildField({ type: 'signature', label: title.replace('heading', 'end') });
+      return buildSection([buildField(), buildField(), buildField(), signature], { title });
+    });
+
+    const pdf = await printPdf(buildForm(buildTemplate({ sections })));
+
+    expect(listNumbersByPage(pdf, 'end')).toEqual(listNumbersByPage(pdf, 'heading'));
+  });
+
   describe('a table of 80 three-line rows', () => {
     const words = listNumberedWords('top', 80);
     let pdf;

@@ -26,7 +26,7 @@ h3 { padding: 12px 0 4px; font-size: 13.5px; }
 .row { display: flex; align-items: baseline; padding: 5.5px 0; }
 .label { flex: none; width: 42%; padding-right: 16px; }
 .value { flex: 1; min-width: 0; }
-.top-label { padding: 6px 0 2px; }
+.top-label { padding-top: 6px; }
 .long-text { padding-bottom: 7px; text-align: start; }
 .total { font-size: 16px; font-weight: 700; }
 .pill { display: inline-block; padding: 0 11px; border-radius: 10px; font-size: 11.5px; font-weight: 700; line-height: 19px; }
@@ -50,8 +50,7 @@ td { padding: 6px 8px; vertical-align: top; }
 }`;
 
 const FIGURE_CSS = `
-.figures { display: flex; justify-content: space-between; padding: 3px 0 7px; }
-h2 + .figures { padding-top: 10px; }
+.figures { display: flex; justify-content: space-between; padding: 6px 0; }
 .scan { text-align: center; }
 figure img { display: block; border-radius: 6px; }
 .scan img { margin: 0 auto; border: 1px solid ${COLORS.divider}; }

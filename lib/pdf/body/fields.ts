@@ -90,8 +90,9 @@ function isSignature({ field }: EvaluatedField): boolean {
 /** Keeps a short list of blocks, such as the totals or the sign-off, on one page. */
 function mergeIfShort(blocks: Block[]): Block[] {
   const isShort =
-    blocks.length <= MAX_MERGED_BLOCK_COUNT && blocks.every(({ kind }) => kind === 'atomic');
-  if (!isShort) return blocks;
+    blocks.length <= MAX_MERGED_BLOCK_COUNT && blocks.every(({ kind }) => kind !== 'tall');
+  const lastKind = blocks.at(-1)?.kind;
+  if (!isShort || lastKind !== 'atomic') return blocks;
   return [{ kind: 'atomic', content: html`${blocks.map(({ content }) => content)}` }];
 }
 

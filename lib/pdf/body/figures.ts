@@ -11,7 +11,7 @@ import type { BodyContext } from './bodyContext';
 import { renderEmptyValue } from './values';
 
 /** The points that a scan leaves free on its page, for its headings and caption. */
-const SCAN_CLEARANCE = 110;
+const SCAN_CLEARANCE = 100;
 
 const PHOTO_COLUMN_PERCENT = 49;
 const PLACEHOLDER_SIZE = { width: 3, height: 1 };
