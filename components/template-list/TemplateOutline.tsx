@@ -35,6 +35,7 @@ export function TemplateOutline({ template }: { template: Template }): ReactElem
 
   return (
     <ScreenList
+      tabIndex={0}
       data={listOutlineItems(template.sections).filter(({ type }) => type !== 'sectionEnd')}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}

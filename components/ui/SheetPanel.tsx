@@ -2,7 +2,15 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { memo, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  memo,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,11 +18,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useViews } from '@/components/app/contexts';
 import { DURATION_MS, RADIUS, SIZE, SPACING } from '@/constants/layout';
 
+import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { layoutStyles } from './layoutStyles';
 import { Text } from './Text';
 import { InputComponentContext } from './TextBox';
 import { useColors } from './theme';
+import { SetSheetActionContext, type SheetAction } from './useSheetAction';
 
 export type SheetProps = {
   isVisible: boolean;
@@ -57,6 +67,7 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   const { SheetTextInput } = useViews();
   const inputComponent = useMemo(() => ({ Input: SheetTextInput }), [SheetTextInput]);
+  const [action, setAction] = useState<SheetAction | null>(null);
   const sheetRef = useRef<BottomSheet>(null);
   const animatedIndex = useSharedValue(-1);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
@@ -86,6 +97,8 @@ export function SheetPanel({
           topInset={insets.top + SPACING.xl}
           enablePanDownToClose={!isSwipeDisabled}
           enableContentPanningGesture={!isSwipeDisabled}
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           keyboardBlurBehavior="restore"
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
@@ -93,19 +106,27 @@ export function SheetPanel({
         >
           <BottomSheetScrollView
             keyboardShouldPersistTaps="handled"
+            stickyHeaderIndices={[0]}
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
           >
-            <Freezable isFrozen={!isVisible}>
-              <View style={styles.heading}>
-                <View style={layoutStyles.fill}>
-                  <Text role="heading" variant="heading" numberOfLines={3}>
-                    {title}
-                  </Text>
-                  {subtitle ? <Text color="mutedText">{subtitle}</Text> : null}
+            <View style={[styles.headingBar, { backgroundColor: colors.bar }]}>
+              <Freezable isFrozen={!isVisible}>
+                <View style={styles.heading}>
+                  <View style={layoutStyles.fill}>
+                    <Text role="heading" variant="heading" numberOfLines={3}>
+                      {title}
+                    </Text>
+                    {subtitle ? <Text color="mutedText">{subtitle}</Text> : null}
+                  </View>
+                  {action && <Button {...action} style={styles.action} />}
+                  <IconButton icon="close" label="Close" color="mutedText" onPress={onClose} />
                 </View>
-                <IconButton icon="close" label="Close" color="mutedText" onPress={onClose} />
-              </View>
-              <InputComponentContext value={inputComponent}>{children}</InputComponentContext>
+              </Freezable>
+            </View>
+            <Freezable isFrozen={!isVisible}>
+              <SetSheetActionContext value={setAction}>
+                <InputComponentContext value={inputComponent}>{children}</InputComponentContext>
+              </SetSheetActionContext>
             </Freezable>
           </BottomSheetScrollView>
         </BottomSheet>
@@ -132,5 +153,12 @@ const styles = StyleSheet.create({
     borderRadius: 2,
   },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  headingBar: {
+    marginHorizontal: -SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.xs,
+  },
+  // The scroll view would clip the button's shadow.
+  action: { minWidth: 84, boxShadow: 'none' },
   heading: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },
 });

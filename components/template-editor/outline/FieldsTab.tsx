@@ -74,6 +74,7 @@ export const FieldsTab = memo(function FieldsTab({
   return (
     <DraggableFlatList
       {...scrollProps}
+      testID="draggable-list"
       data={droppedItems ?? items}
       keyExtractor={(item) => item.key}
       renderItem={({ item, drag, isActive }) => (

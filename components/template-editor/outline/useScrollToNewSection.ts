@@ -25,6 +25,7 @@ export function useScrollToNewSection(sections: Section[]): ListProps {
     const isNew = !previousSectionsRef.current.some(({ id }) => id === lastId);
     targetIdRef.current = isNew && sections.at(-1)?.fields.length === 0 ? lastId : undefined;
     previousSectionsRef.current = sections;
+    if (targetIdRef.current) listRef.current?.scrollToEnd({ animated: false });
   }, [sections]);
 
   return {

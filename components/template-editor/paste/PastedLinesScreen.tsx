@@ -78,7 +78,7 @@ export function PastedLinesScreen({
             <ListRow
               icon="options-outline"
               title="Set one type for all"
-              subtitle="Or tap a line to change only that one"
+              subtitle="Or tap a line to change it"
               trailingIcon="chevron-down"
               onPress={() => setTypeTarget('all')}
             />

@@ -1,16 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useServices } from '@/components/app/contexts';
 import { useAction } from '@/components/app/useAction';
 import { FIELD_TYPES } from '@/components/fields/fieldTypes';
 import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
-import { InlineMessage } from '@/components/ui/InlineMessage';
-import { layoutStyles } from '@/components/ui/layoutStyles';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { useSheetAction } from '@/components/ui/useSheetAction';
 import { applyFieldDraft, findFieldErrors } from '@/lib/domain/editor/applyFieldDraft';
 import { changeDraftType, type FieldDraft } from '@/lib/domain/editor/fieldDraft';
 import { getRuleScope } from '@/lib/domain/editor/ruleScope';
@@ -58,6 +56,7 @@ export function FieldForm({
       }));
     if (isApplied) onApplied(draft);
   });
+  useSheetAction({ label: isNew ? 'Add' : 'Done', onPress: () => submit.run(onDone) });
 
   return (
     <>
@@ -97,22 +96,14 @@ export function FieldForm({
         onSubmitEditing={() => submit.run(isNew ? onAddAnother : onDone)}
       />
       <FieldSettings form={form} scope={scope} />
-      {form.isRejected && <InlineMessage message="Fix the marked items above first" />}
-      <View style={layoutStyles.row}>
-        {isNew && (
-          <Button
-            variant="tonal"
-            label="Add another"
-            style={layoutStyles.fill}
-            onPress={() => submit.run(onAddAnother)}
-          />
-        )}
+      {isNew && (
         <Button
-          label={isNew ? 'Add' : 'Done'}
-          style={layoutStyles.fill}
-          onPress={() => submit.run(onDone)}
+          variant="tonal"
+          icon="add"
+          label="Add another"
+          onPress={() => submit.run(onAddAnother)}
         />
-      </View>
+      )}
     </>
   );
 }

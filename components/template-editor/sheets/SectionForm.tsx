@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 
 import { useServices } from '@/components/app/contexts';
 import { useAction } from '@/components/app/useAction';
-import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
+import { useSheetAction } from '@/components/ui/useSheetAction';
 import { getRuleScope } from '@/lib/domain/editor/ruleScope';
 import {
   buildSectionSettings,
@@ -48,6 +48,7 @@ export function SectionForm({ session, savedSection, onDone }: SectionFormProps)
     if (await applyEdit(session, { update: (template) => upsertSection(template, editedSection) }))
       onDone();
   });
+  useSheetAction({ label: savedSection ? 'Done' : 'Add', onPress: submit.run });
 
   return (
     <>
@@ -80,7 +81,6 @@ export function SectionForm({ session, savedSection, onDone }: SectionFormProps)
           onChange={(visibilityCondition) => update({ visibilityCondition })}
         />
       </MoreOptions>
-      <Button label={savedSection ? 'Done' : 'Add'} onPress={submit.run} />
     </>
   );
 }

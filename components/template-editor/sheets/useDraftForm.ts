@@ -1,10 +1,11 @@
 import { FormApi, useSelector, type AnyFormApi } from '@tanstack/react-form';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
 import { useRequiredContext } from '@/components/app/contexts';
 import { playHaptic } from '@/components/ui/haptics';
-import type { DraftErrors } from '@/lib/domain/editor/draftErrors';
+import { omitErrors, type DraftErrors } from '@/lib/domain/editor/draftErrors';
+import { dismissToast, showToast, type Toast } from '@/store/toastStore';
 
 import { SetHasChangesContext } from './DraftSheet';
 
@@ -18,27 +19,10 @@ type DraftFormOptions<Draft> = {
 export type DraftForm<Draft> = {
   draft: Draft;
   errors: DraftErrors<Draft>;
-  /** True from a failed `validate` until the errors are corrected. */
-  isRejected: boolean;
   update: (changes: Partial<Draft>) => void;
   /** Shows every error, and resolves with whether there is none. */
   validate: () => Promise<boolean>;
 };
-
-function hasErrors(errors: object): boolean {
-  return Object.keys(errors).length > 0;
-}
-
-function omitErrors<Draft>(
-  errors: DraftErrors<Draft>,
-  omittedErrors: DraftErrors<Draft>
-): DraftErrors<Draft> {
-  const remainingErrors = { ...errors };
-  for (const property in omittedErrors) {
-    if (errors[property] === omittedErrors[property]) delete remainingErrors[property];
-  }
-  return remainingErrors;
-}
 
 /** The state of the form in a DraftSheet. Typing in it does not touch the template. */
 export function useDraftForm<Draft>({
@@ -70,11 +54,19 @@ export function useDraftForm<Draft>({
     return () => setHasChanges(false);
   }, [hasChanges, setHasChanges]);
 
+  // The toast of a failed validation ends with the next change, or with the form.
+  const errorToastRef = useRef<Toast>(null);
+  useEffect(
+    () => () => {
+      if (errorToastRef.current) dismissToast(errorToastRef.current);
+    },
+    [draft]
+  );
+
   const errors = findErrors(draft);
   return {
     draft,
     errors: wasSubmitted ? errors : omitErrors(errors, deferredErrors),
-    isRejected: wasSubmitted && hasErrors(errors),
     update: (changes) =>
       formApi.setFieldValue('draft', (current: Draft) => ({ ...current, ...changes }), {
         dontUpdateMeta: true,
@@ -82,8 +74,17 @@ export function useDraftForm<Draft>({
       }),
     validate: async () => {
       await formApi.handleSubmit();
-      if (!formApi.state.isValid) playHaptic('error');
-      return formApi.state.isValid;
+      if (formApi.state.isValid) return true;
+      // The invalid setting can be scrolled out of view.
+      const toast = {
+        message: 'Fix the marked item first',
+        detail: `${formApi.state.errorMap.onSubmit}.`,
+        isError: true,
+      };
+      errorToastRef.current = toast;
+      showToast(toast);
+      playHaptic('error');
+      return false;
     },
   };
 }

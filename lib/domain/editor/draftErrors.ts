@@ -17,3 +17,15 @@ export function findNumberIssues(property: string, text: string, locale: Locale)
   const { errorMessage } = parseNumberText(text, locale);
   return errorMessage ? [{ path: [property], message: errorMessage }] : [];
 }
+
+/** Returns the errors that `omittedErrors` does not have with the same message. */
+export function omitErrors<Draft>(
+  errors: DraftErrors<Draft>,
+  omittedErrors: DraftErrors<Draft>
+): DraftErrors<Draft> {
+  const remainingErrors = { ...errors };
+  for (const property in omittedErrors) {
+    if (errors[property] === omittedErrors[property]) delete remainingErrors[property];
+  }
+  return remainingErrors;
+}
