@@ -80,6 +80,15 @@ it('leads from Save to the first problem on another tab', async () => {
   expect(await screen.findByText('Use at most 120 characters')).toBeOnTheScreen();
 });
 
+it('opens the sheet of an incomplete calculation from Save', async () => {
+  await pressControl('Total actions');
+  await pressControl('Move up');
+  await pressControl('Move anyway');
+  await pressControl('Save');
+
+  expect(await screen.findByDisplayValue('Total')).toBeOnTheScreen();
+});
+
 it('inserts a footer token at the cursor and shows it in the miniature', async () => {
   await pressControl('Header and footer', 'tab');
   await typeText('Footer item 1', 'Issued .');

@@ -1,9 +1,15 @@
+import { getErrorCode } from '@/lib/domain/errors';
 import { loadTemplate } from '@/lib/services/templates';
 import { EditorSession } from '@/store/editorSession';
 import { useToastStore } from '@/store/toastStore';
 
-import { buildTemplate } from '../support/builders';
-import { createSourceImage, createTestContext, listStoredFiles } from '../support/services';
+import { buildField, buildTemplate } from '../support/builders';
+import {
+  createSourceImage,
+  createTestContext,
+  limitDatabaseSize,
+  listStoredFiles,
+} from '../support/services';
 
 const template = buildTemplate();
 let context;
@@ -41,6 +47,13 @@ it('stores a trimmed name and no blank footer item', async () => {
     name: 'Boiler service',
     footerItems: [],
   });
+});
+
+it('keeps the changes as unsaved when the disk is full', async () => {
+  session.setTemplate(buildTemplate({ fields: Array.from({ length: 200 }, () => buildField()) }));
+  await limitDatabaseSize(context);
+  expect(await session.save().catch(getErrorCode)).toBe('notEnoughSpace');
+  expect(session.hasUnsavedChanges()).toBe(true);
 });
 
 it('restores the previous template on Undo', () => {

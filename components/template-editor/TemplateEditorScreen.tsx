@@ -1,3 +1,4 @@
+import { Redirect } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 
 import { useServices } from '@/components/app/contexts';
@@ -13,11 +14,9 @@ export function TemplateEditorScreen({ templateId }: { templateId: string }): Re
   const query = useInitialQuery(
     useCallback((context: ServiceContext) => loadTemplate(context, templateId), [templateId])
   );
-  return query.status === 'ready' ? (
-    <TemplateEditor initialTemplate={query.data} initialTab="fields" />
-  ) : (
-    <QueryFallbackScreen title="Edit template" query={query} />
-  );
+  if (query.status !== 'ready') return <QueryFallbackScreen title="Edit template" query={query} />;
+  if (query.data.isBuiltIn) return <Redirect href={`/template/${templateId}`} />;
+  return <TemplateEditor initialTemplate={query.data} initialTab="fields" />;
 }
 
 export function BlankTemplateScreen(): ReactElement {

@@ -1,3 +1,4 @@
+import { listTemplateSummaries } from '@/lib/database/templateRepository';
 import { buildDraftField, findFieldErrors } from '@/lib/domain/editor/applyFieldDraft';
 import { createConditionDraft } from '@/lib/domain/editor/conditionDraft';
 import {
@@ -13,8 +14,11 @@ import {
   findFirstIssue,
   findSettingErrors,
 } from '@/lib/domain/editor/templateDraft';
+import { listFields } from '@/lib/domain/template/template';
+import { loadTemplate } from '@/lib/services/templates';
 
 import { buildField, buildSection, buildTemplate, environment } from '../../../support/builders';
+import { createTestContext } from '../../../support/services';
 
 const { locale } = environment;
 const weight = buildField({ type: 'number' });
@@ -30,6 +34,16 @@ function buildOptions(texts: string[]) {
 }
 
 describe('buildDraftField', () => {
+  it('returns every ready-made field unchanged from an unedited draft', async () => {
+    const context = await createTestContext();
+    const summaries = await context.database.read(listTemplateSummaries);
+    const templates = await Promise.all(summaries.map(({ id }) => loadTemplate(context, id)));
+    const fields = templates.flatMap(listFields);
+    expect(
+      fields.map((field) => buildDraftField(toFieldDraft(environment, field), locale))
+    ).toEqual(fields);
+  });
+
   it('reads bounds as people type them', () => {
     expect(
       buildDraftField(buildDraft('number', { min: '−18', max: ' 2,5 ' }), locale)
