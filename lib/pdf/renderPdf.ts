@@ -13,7 +13,7 @@ import { BOTTOM_MARGINS, getContentSize, MARGIN_TOP, PAGE_DIMENSIONS } from './p
 import { parsePdf, serializePdf } from './pdfBytes';
 import { loadPrintImages } from './printImages';
 
-export type RenderedPdf = { bytes: Uint8Array; pageCount: number };
+type RenderedPdf = { bytes: Uint8Array; pageCount: number };
 
 const PRINT_TIMEOUT_MS = 90_000;
 const FOOTER_GAP = 10;
