@@ -26,7 +26,7 @@ function removeUnknownValues(condition: Condition, { sources }: RuleScope): Cond
 
 /**
  * Removes every reference that an edit has invalidated, and lists what it removed. A calculation
- * can be left with too few operands, which `findRuleIssues` reports.
+ * can be left with too few operands, which `findTemplateIssues` reports.
  */
 export function repairRules(template: Template): { template: Template; repairs: RuleRepair[] } {
   const repairs: RuleRepair[] = [];

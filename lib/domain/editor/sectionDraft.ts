@@ -12,7 +12,7 @@ import { indexIssues, type DraftErrors } from './draftErrors';
 type SectionSettings = Omit<Section, 'id' | 'fields'>;
 
 /** A section's own settings while they are edited. */
-export type SectionDraft = Pick<Section, 'title' | 'isRepeatable'> & {
+type SectionDraft = Pick<Section, 'title' | 'isRepeatable'> & {
   visibilityCondition?: ConditionDraft;
 };
 
