@@ -8,7 +8,7 @@ import { CardSegment } from '@/components/ui/Card';
 import { ScreenList } from '@/components/ui/ScreenList';
 import { SPACING } from '@/constants/layout';
 import { listOutlineItems, type OutlineItem } from '@/lib/domain/editor/outline';
-import { indexSources } from '@/lib/domain/editor/ruleScope';
+import { indexSources } from '@/lib/domain/template/references';
 import type { Template } from '@/lib/domain/template/template';
 
 /** The sections and fields of a template, read-only. */

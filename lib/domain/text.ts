@@ -31,11 +31,14 @@ export function isBlank(text: string | undefined): boolean {
   return text === undefined || !/\S/.test(text);
 }
 
-/** Shortens `text` to `maxLength` UTF-16 units, ellipsis included, without splitting a surrogate pair. */
+/** Returns at most `maxLength` UTF-16 units of `text`, without splitting a surrogate pair. */
+export function sliceText(text: string, maxLength: number): string {
+  return text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '');
+}
+
+/** Shortens `text` to `maxLength`, ellipsis included. */
 export function truncateText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  const prefix = text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '');
-  return `${prefix.trimEnd()}…`;
+  return text.length <= maxLength ? text : `${sliceText(text, maxLength - 1).trimEnd()}…`;
 }
 
 /** Returns "1 field" or "3 fields". */

@@ -8,7 +8,7 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { useContentPadding } from '@/components/ui/ScreenScrollView';
 import { SIZE, SPACING } from '@/constants/layout';
 import { listOutlineItems, moveOutlineItem, type OutlineItem } from '@/lib/domain/editor/outline';
-import { indexSources } from '@/lib/domain/editor/ruleScope';
+import { indexSources } from '@/lib/domain/template/references';
 import { hasFields } from '@/lib/domain/editor/templateDraft';
 import type { EditorSession } from '@/store/editorSession';
 

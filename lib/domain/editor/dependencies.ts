@@ -79,10 +79,15 @@ export function renameConditionValues(
   fieldId: string,
   renamedOptions: Map<string, string>
 ): Template {
+  const newTexts = new Set(renamedOptions.values());
+  // A removed option must not match the option that took its text. No option is empty.
+  const renameValue = (value: string): string =>
+    renamedOptions.get(value) ?? (newTexts.has(value) ? '' : value);
+
   function renameValues<Owner extends Field | Section>(owner: Owner): Owner {
     const condition = owner.visibilityCondition;
     if (condition?.fieldId !== fieldId || !('values' in condition)) return owner;
-    const values = new Set(condition.values.map((value) => renamedOptions.get(value) ?? value));
+    const values = new Set(condition.values.map(renameValue));
     return { ...owner, visibilityCondition: { ...condition, values: Array.from(values) } };
   }
   const sections = template.sections.map((section) => ({

@@ -1,6 +1,7 @@
 import { LIMITS } from '../limits';
 import type { FieldType } from '../template/field';
 import { collapseWhitespace } from '../text';
+import { CHECKBOX, MARKER_COLUMN, removeDecimalNumbering, removeListMarkers } from './listMarkers';
 
 export type PastedLineType = 'section' | Exclude<FieldType, 'calculation'>;
 
@@ -15,50 +16,22 @@ const LINE_BREAK = /[\n\r\v\f\u0085\u2028\u2029]/;
 // Terminal color codes, control characters that are not whitespace, and zero-width characters.
 const INVISIBLE_CHARACTERS = /\x1b\[[\d;]*m|[\0-\x08\x0e-\x1f\x7f\u00ad\u200b\u2060\ufeff]/g;
 const MARKDOWN_BOLD = /\*\*([^*]+)\*\*/g;
-const CHECKBOX = /[☐☑☒□▢❏❑◻⬜]\ufe0f?|\[[ x✓]?\]|\( \)/gi;
 const WRITING_LINE = /_{2,}(?: ?[/:-] ?_+)*|\.{3,}|…[….]*|-{3,}/g;
 const TRAILING_MARKS = /[ :*]{1,8}$/;
 
 // "# of workers" and "#2 pump" are questions.
 const SECTION_MARKER = /^#+(?![#\d]| of )/;
 
-const LIST_MARKERS = [
-  // Word copies its bullets as private-use characters.
-  /^[•◦▪▫■●○‣⁃·➢➤►→✓✔✅\uf000-\uf0ff]\ufe0f?/,
-  // "-18 °C" and "> 5 mm" keep their sign.
-  /^(?:[-–—+*](?!\d)|>(?! ?\d))/,
-  new RegExp(`^(?:${CHECKBOX.source})`, 'i'),
-  // "1.", "2)", "(3)", "Q4:", "5.1." and "6 - "
-  /^[(Q]?\d{1,4}(?:\.\d{1,3})*(?:[.):]| [-–] )(?!\d)/,
-  // "a)", "(iv)", "b." and "C.", but not the "E." of "E. coli"
-  /^\(?(?:[a-z]|[ivx]{2,4})\)/i,
-  /^(?:(?:[a-z]|[ivx]{2,4})\. |(?:[A-Z]|[IVX]{2,4})\. (?![a-z]))/,
-  // "3.2 First aid", but not a quantity such as "2.5 mm" or "3.3 V"
-  /^\d{1,3}(?:\.\d{1,3})+ (?![a-zµ°%]|(?:[AVWLCF]|[MG]?(?:Hz|Pa)|Ah|Nm|HP|PSI|Ton)\b)/,
-];
-const MAX_MARKER_COUNT = 4;
-
-// A spreadsheet's number column and Word's second-level bullet, which only the tab tells from text.
-const MARKER_COLUMN = /^\s*(?:\d{1,4}(?:\.\d{1,3})*|o)\t(?=\s*\S)/;
-
-function removeListMarkers(line: string): string {
-  let text = line;
-  for (let markerCount = 0; markerCount < MAX_MARKER_COUNT; markerCount += 1) {
-    const marker = LIST_MARKERS.find((pattern) => pattern.test(text));
-    if (!marker) break;
-    text = text.replace(marker, '').trimStart();
-  }
-  return text;
-}
-
 const DATE_PART = /^(?: ?[dmy]{2,4} ?|day|month|year)$/i;
 const UNIT_SYMBOL = /^[a-z]{1,2}\d?$/;
+const RATE_UNIT = /^[a-z]{1,3}\d? ?\/ ?(?:h|s|min|day)$/;
 const SLASH_OUTSIDE_NA = /(?<!\bN)\/|\/(?!A\b)/i;
 
 /** Returns no options for text such as "km/h" or "DD/MM/YYYY", whose slashes do not separate any. */
 function splitOptions(text: string): string[] {
   const parts = text.split(SLASH_OUTSIDE_NA);
   if (parts.every((part) => DATE_PART.test(part))) return [];
+  if (RATE_UNIT.test(text)) return [];
   if (text.includes(' / ')) return text.split(/ \/ ?|\/ /);
   const hasSpacedSlash = / \/|\/ /.test(text);
   const isCommonPair = /^(?:y\/n|yes\/no|pass\/fail)\b/i.test(text);
@@ -116,10 +89,8 @@ function parseLine(rawLine: string): PastedLine {
 
 /** Reads a list of questions as it is copied from a document, a spreadsheet or an email. */
 export function parsePastedList(text: string): PastedLine[] {
-  return text
-    .normalize()
-    .replace(INVISIBLE_CHARACTERS, '')
-    .split(LINE_BREAK)
+  const lines = text.normalize().replace(INVISIBLE_CHARACTERS, '').split(LINE_BREAK);
+  return removeDecimalNumbering(lines)
     .map(parseLine)
     .filter((line) => line.type === 'section' || line.text !== '');
 }

@@ -3,7 +3,7 @@ import { ERROR_MESSAGES } from '../errorMessages';
 import { LIMITS } from '../limits';
 import type { Field } from '../template/field';
 import type { Section, Template } from '../template/template';
-import { formatCount } from '../text';
+import { formatCount, sliceText } from '../text';
 import { isChoiceType } from './fieldDraft';
 import type { PastedLine, PastedLineType } from './parsePastedList';
 import { createSection, replaceSection } from './sectionOperations';
@@ -32,9 +32,7 @@ export function getLineOptions({ options }: PastedLine): string[] {
 function splitText(text: string, maxLength: number): [head: string, rest: string] {
   if (text.length <= maxLength) return [text, ''];
   const spaceIndex = text.lastIndexOf(' ', maxLength);
-  const head = text
-    .slice(0, spaceIndex > maxLength / 2 ? spaceIndex : maxLength)
-    .replace(/[\ud800-\udbff]$/, '');
+  const head = sliceText(text, spaceIndex > maxLength / 2 ? spaceIndex : maxLength);
   return [head, text.slice(head.length).trimStart()];
 }
 

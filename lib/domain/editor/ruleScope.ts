@@ -62,12 +62,3 @@ export function removeInvalidOperands(
   });
   return { operation, operandFieldIds: validIds.slice(-getOperandCountRange(operation).max) };
 }
-
-/** Every field of `sections`, by id. */
-export function indexSources(sections: Section[]): Map<string, FieldSource> {
-  return new Map(
-    sections.flatMap((section) =>
-      section.fields.map((field) => [field.id, { field, section }] as const)
-    )
-  );
-}

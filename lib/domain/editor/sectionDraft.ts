@@ -16,7 +16,7 @@ type SectionDraft = Pick<Section, 'title' | 'isRepeatable'> & {
   visibilityCondition?: ConditionDraft;
 };
 
-const settingsSchema = sectionSchema.omit({ id: true, fields: true });
+const sectionSettingsSchema = sectionSchema.omit({ id: true, fields: true });
 
 export function toSectionDraft(
   { title, isRepeatable, visibilityCondition }: Section,
@@ -43,6 +43,6 @@ export function buildSectionSettings(
 export function findSectionErrors(draft: SectionDraft, locale: Locale): DraftErrors<SectionDraft> {
   return indexIssues([
     ...findThresholdIssues(draft.visibilityCondition, locale),
-    ...(settingsSchema.safeParse(buildSectionSettings(draft, locale)).error?.issues ?? []),
+    ...(sectionSettingsSchema.safeParse(buildSectionSettings(draft, locale)).error?.issues ?? []),
   ]);
 }

@@ -45,11 +45,11 @@ export function normalizeTemplate(template: Template): Template {
   };
 }
 
-const settingsSchema = templateSchema.omit({ sections: true });
+const templateSettingsSchema = templateSchema.omit({ sections: true });
 
 /** The messages for everything but the sections, by dotted path, such as `header.title`. */
 export function findSettingErrors(template: Template): Record<string, string> {
-  const issues = settingsSchema.safeParse(template).error?.issues ?? [];
+  const issues = templateSettingsSchema.safeParse(template).error?.issues ?? [];
   return Object.fromEntries(issues.map(({ path, message }) => [path.join('.'), message]));
 }
 

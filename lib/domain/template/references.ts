@@ -97,3 +97,12 @@ export function isCalculationValid(
     return source !== undefined && canBeOperand(source, operation, targetSectionId);
   });
 }
+
+/** Every field of `sections`, by id. */
+export function indexSources(sections: Section[]): Map<string, FieldSource> {
+  return new Map(
+    sections.flatMap((section) =>
+      section.fields.map((field) => [field.id, { field, section }] as const)
+    )
+  );
+}

@@ -122,6 +122,21 @@ describe('renaming an option', () => {
     expect(result.sections[1].visibilityCondition.values).toEqual(['Heavy rain', 'Snow']);
   });
 
+  it("does not pass a removed option's rules to the option that takes its text", () => {
+    const draft = toFieldDraft(environment, weather);
+    const [dry, , snow] = draft.options;
+    const editedTemplate = applyFieldDraft(
+      template,
+      siteSection.id,
+      { ...draft, options: [{ ...dry, text: 'Rain' }, snow] },
+      environment.locale
+    );
+
+    expect(repairRules(editedTemplate).template.sections[1].visibilityCondition.values).toEqual([
+      'Snow',
+    ]);
+  });
+
   it('follows each option when two exchange their text', () => {
     expect(retypeOptions(['Rain', 'Dry', 'Snow']).sections[1].visibilityCondition.values).toEqual([
       'Dry',

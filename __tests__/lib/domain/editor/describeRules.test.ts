@@ -3,7 +3,7 @@ import {
   describeCondition,
   describeRepairs,
 } from '@/lib/domain/editor/describeRules';
-import { indexSources } from '@/lib/domain/editor/ruleScope';
+import { indexSources } from '@/lib/domain/template/references';
 
 import { buildField, buildSection, environment } from '../../../support/builders';
 

@@ -120,3 +120,20 @@ it('keeps more than 50 options in the text', () => {
   const line = `Bay (${Array.from({ length: 51 }, (_, index) => index).join(' / ')})`;
   expect(parseLine(line)).toMatchObject({ text: line, options: [] });
 });
+
+it.each(['1.5 Inch hose inspected', '+/- tolerance met', '2027: budget agreed', 'Speed (km / h)'])(
+  'keeps all of %j in a list without numbering',
+  (text) => {
+    expect(parsePastedList(`${text}\n2.5 Gallon can is full`)[0]).toMatchObject({
+      type: 'text',
+      text,
+    });
+  }
+);
+
+it('removes decimal numbering that forms a sequence', () => {
+  expect(parsePastedList('3.2 Exits\n3.3 Alarm').map(({ text }) => text)).toEqual([
+    'Exits',
+    'Alarm',
+  ]);
+});
