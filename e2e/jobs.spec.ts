@@ -85,7 +85,7 @@ test('a repair order totals its line items', async ({ app }) => {
   await app.startForm('Work order');
   await fillInputs(app, { Customer: 'Harbor Café', 'Work carried out': 'Replaced the pump.' });
   await app.pressButton('Next');
-  await fillInputs(app, { Item: 'Circulation pump', 'Unit price': '164' });
+  await fillInputs(app, { Item: 'Circulation pump', Quantity: '1', 'Unit price': '164' });
   await app.chooseMenuItem('Duplicate', 'Row 1 actions');
   await expect(app.getControl(/^Row 1 Circulation pump/)).toBeVisible();
   await fillInputs(app, { Item: 'Labor', Quantity: '1,5', 'Unit price': '85.55' });

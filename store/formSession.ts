@@ -1,6 +1,7 @@
 import { FormApi, type AnyFormApi } from '@tanstack/react-form';
 import { createStore, type StoreApi } from 'zustand';
 
+import { createTaskQueue, yieldToEventLoop } from '@/lib/domain/concurrency';
 import { getEvaluation } from '@/lib/domain/form/evaluateForm';
 import { listBlockingFields } from '@/lib/domain/form/evaluation';
 import { listAttachmentPaths, type Form, type FormContent } from '@/lib/domain/form/form';
@@ -8,7 +9,7 @@ import {
   completeForm,
   reopenForm,
   replaceContent,
-  restoreContent,
+  applyContent,
 } from '@/lib/domain/form/formLifecycle';
 import type { ServiceContext } from '@/lib/services/context';
 import { recordError } from '@/lib/services/diagnostics';
@@ -20,6 +21,8 @@ import { dismissToast, showToast, type Toast } from './toastStore';
 type SessionStatus = {
   /** Set from a failed write until the next successful one. */
   failure: { error: unknown; hasUnsavedChanges: boolean } | null;
+  /** How many operations of `runTask` have not ended. */
+  pendingTaskCount: number;
   /** The keys of the fields that the user has left. */
   visitedKeys: ReadonlySet<string>;
   /** The key of the field that was last focused. */
@@ -41,6 +44,7 @@ export class FormSession {
   readonly formApi: AnyFormApi;
   readonly status: StoreApi<SessionStatus> = createStore<SessionStatus>(() => ({
     failure: null,
+    pendingTaskCount: 0,
     visitedKeys: new Set(),
     activeKey: null,
   }));
@@ -49,12 +53,14 @@ export class FormSession {
   private readonly writeForm: WriteForm;
   /** Every file that the form has referred to and that has not been released. */
   private readonly trackedPaths: Set<string>;
+  private readonly enqueueTask = createTaskQueue();
   private undo: { content: FormContent; toast: Toast } | null = null;
 
   constructor(context: ServiceContext, form: Form, writeForm: WriteForm) {
     this.context = context;
     this.writeForm = writeForm;
     this.trackedPaths = new Set(listAttachmentPaths(form.content));
+    this.trackedPaths.forEach((path) => context.openedPaths.add(path));
     this.formApi = new FormApi({
       defaultValues: { form },
       canSubmitWhenInvalid: true,
@@ -84,10 +90,26 @@ export class FormSession {
     const previousContent = this.getForm().content;
     void this.setContent(content);
     const undoChange = (): void =>
-      void this.updateForm((form) => restoreContent(this.context, form, previousContent));
+      void this.updateForm((form) => applyContent(this.context, form, previousContent));
     const toast = { ...text, action: { label: 'Undo', onPress: undoChange } };
     this.undo = { content: previousContent, toast };
     showToast(toast);
+  }
+
+  /** Runs an operation that changes the form later, such as storing photos. Finish and leaving wait for it. */
+  async runTask<Result>(task: () => Promise<Result>): Promise<Result> {
+    this.status.setState((status) => ({ pendingTaskCount: status.pendingTaskCount + 1 }));
+    try {
+      return await this.enqueueTask(task);
+    } finally {
+      this.status.setState((status) => ({ pendingTaskCount: status.pendingTaskCount - 1 }));
+    }
+  }
+
+  async saveAfterTasks(): Promise<boolean> {
+    // The caller of one task can start another, as a picker does for its images.
+    while (this.status.getState().pendingTaskCount > 0) await this.enqueueTask(yieldToEventLoop);
+    return this.save();
   }
 
   async save(): Promise<boolean> {
@@ -119,7 +141,7 @@ export class FormSession {
 
   async finish(): Promise<'completed' | 'blocked' | 'unsaved'> {
     this.discardUndo();
-    if (!(await this.save())) return 'unsaved';
+    if (!(await this.saveAfterTasks())) return 'unsaved';
     await this.formApi.handleSubmit();
     if (!this.formApi.state.isValid) return 'blocked';
     if (await this.updateForm((form) => completeForm(this.context, form))) return 'completed';
@@ -133,7 +155,7 @@ export class FormSession {
   /** Ends Undo, and deletes the files that no stored row refers to once pending writes have ended. */
   async close(): Promise<void> {
     this.discardUndo();
-    if (!this.status.getState().failure) await this.save();
+    if (!this.status.getState().failure) await this.saveAfterTasks();
     await deleteUnreferencedFiles(this.context, Array.from(this.trackedPaths));
   }
 

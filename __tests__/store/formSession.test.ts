@@ -1,6 +1,8 @@
 import { removeAttachments } from '@/lib/domain/form/attachments';
 import { loadForm } from '@/lib/services/forms';
 import { createFormWriter } from '@/lib/services/formWriter';
+import { startServices } from '@/lib/services/startup';
+import { deleteOrphanedFiles } from '@/lib/services/storedFiles';
 import { FormSession } from '@/store/formSession';
 import { useToastStore } from '@/store/toastStore';
 
@@ -139,4 +141,19 @@ it('removes "Changed after signing" when the change is undone', async () => {
   pressUndo();
 
   expect(session.getForm().content.attachments[0].isChangedAfterSigning).toBe(false);
+});
+
+it("keeps an earlier launch's file through the start-up cleanup while Undo can restore it", async () => {
+  await signForm();
+  context = await startServices(context);
+  session = new FormSession(
+    context,
+    session.getForm(),
+    createFormWriter(context, session.getForm())
+  );
+  await clearSignature();
+
+  await deleteOrphanedFiles(context);
+
+  expect(await listStoredFiles(context)).toHaveLength(1);
 });

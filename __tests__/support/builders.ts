@@ -81,7 +81,7 @@ export function answerField(
   value,
   { rowIndex = 0, ...input } = {}
 ): Form {
-  const content = setAnswer(environment, form.content, getAddress(form, field, rowIndex), {
+  const content = setAnswer(environment, form, getAddress(form, field, rowIndex), {
     value,
     ...input,
   });

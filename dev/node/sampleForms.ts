@@ -59,10 +59,10 @@ async function applyAnswer(
   answer: z.infer<typeof answerSchema>
 ): Promise<FormContent> {
   if (typeof answer !== 'object' || Array.isArray(answer)) {
-    return setAnswer(context, content, address, { value: answer });
+    return setAnswer(context, { template, content }, address, { value: answer });
   }
   const { failNote: note, photos, scans } = answer;
-  if (note) content = setAnswer(context, content, address, { value: 'fail', note });
+  if (note) content = setAnswer(context, { template, content }, address, { value: 'fail', note });
   const images = [
     ...photos.map((caption) => ({ ...address, caption, kind: 'photo' as const })),
     ...scans.map((caption) => ({ ...address, caption, kind: 'scan' as const })),

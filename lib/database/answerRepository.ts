@@ -71,17 +71,21 @@ export async function writeAnswerChanges(
   const visibleFields = getEvaluation(form).fieldsByKey;
   const savedVisibleFields = getEvaluation(savedForm).fieldsByKey;
 
-  const changedRows = Object.entries(answers)
-    .filter(
-      ([key, answer]) =>
-        answer !== savedAnswers[key] || visibleFields.has(key) !== savedVisibleFields.has(key)
-    )
-    .map(([key, answer]) => toAnswerRow(form.id, answer, visibleFields.get(key)));
-  await insertRows(connection, 'field_values', changedRows, 'REPLACE');
+  // Plain loops, because this runs over every answer for each keystroke.
+  const changedRows: AnswerRow[] = [];
+  for (const key in answers) {
+    const answer = answers[key];
+    const isChanged =
+      answer !== savedAnswers[key] || visibleFields.has(key) !== savedVisibleFields.has(key);
+    if (answer && isChanged) changedRows.push(toAnswerRow(form.id, answer, visibleFields.get(key)));
+  }
+  const removedAddresses: string[][] = [];
+  for (const key in savedAnswers) {
+    const answer = key in answers ? undefined : savedAnswers[key];
+    if (answer) removedAddresses.push([answer.fieldId, answer.rowId ?? '']);
+  }
 
-  const removedAddresses = Object.entries(savedAnswers)
-    .filter(([key]) => !(key in answers))
-    .map(([, { fieldId, rowId }]) => [fieldId, rowId ?? '']);
+  await insertRows(connection, 'field_values', changedRows, 'REPLACE');
   if (removedAddresses.length === 0) return;
   await connection.run(
     `DELETE FROM field_values WHERE form_id = ?

@@ -42,7 +42,7 @@ async function replaceAttachments(connection: SqlConnection, form: Form): Promis
   await insertRows(connection, 'attachments', rows);
 }
 
-async function replaceFormRows(connection: SqlConnection, form: Form): Promise<void> {
+async function replaceRepeatingRows(connection: SqlConnection, form: Form): Promise<void> {
   const rows = form.content.rows.map(({ id, sectionId }, position) => ({
     form_id: form.id,
     id,
@@ -70,7 +70,7 @@ export async function writeContentChanges(
   savedForm: Form,
   form: Form
 ): Promise<void> {
-  if (form.content.rows !== savedForm.content.rows) await replaceFormRows(connection, form);
+  if (form.content.rows !== savedForm.content.rows) await replaceRepeatingRows(connection, form);
   if (form.content.attachments !== savedForm.content.attachments)
     await replaceAttachments(connection, form);
   await writeAnswerChanges(connection, savedForm, form);

@@ -104,7 +104,7 @@ export async function listRecentFormIds(
   const rows = await connection.query<{ id: string }>(
     `SELECT id FROM forms
      WHERE template_id = ? AND id IS NOT ? AND has_user_input AND NOT is_imported
-     ORDER BY created_at DESC, rowid DESC LIMIT ?`,
+     ORDER BY created_at DESC, updated_at DESC, rowid DESC LIMIT ?`,
     [query.templateId, query.excludedFormId, query.limit]
   );
   return rows.map(({ id }) => id);
@@ -119,8 +119,17 @@ export async function findLastForm(
   return id === undefined ? null : findForm(connection, id);
 }
 
-export function deleteFormRows(connection: SqlConnection, ids: string[]): Promise<void> {
+export function deleteFormsByIds(connection: SqlConnection, ids: string[]): Promise<void> {
   return connection.run('DELETE FROM forms WHERE id IN (SELECT value FROM json_each(?))', [
     JSON.stringify(ids),
   ]);
+}
+
+/** Links the forms whose snapshot is of `templateId` to that template, which was missing until now. */
+export function linkFormsToTemplate(connection: SqlConnection, templateId: string): Promise<void> {
+  return connection.run(
+    `UPDATE forms SET template_id = ? WHERE template_id IS NULL
+     AND (SELECT template ->> 'id' FROM form_snapshots WHERE form_id = forms.id) = ?`,
+    [templateId, templateId]
+  );
 }

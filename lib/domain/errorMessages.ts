@@ -1,3 +1,5 @@
+import { ZodError } from 'zod';
+
 import { getErrorCode, type ErrorCode } from './errors';
 import { convertToMegabytes, LIMITS } from './limits';
 
@@ -113,7 +115,18 @@ const UNKNOWN_ERROR_MESSAGE: ErrorMessage = {
   advice: 'Your saved work is safe. Try again.',
 };
 
+/** Names the property and the limit, if a file was refused because it exceeds one. */
+function describeExceededLimit(error: unknown): string | undefined {
+  if (!(error instanceof Error && error.cause instanceof ZodError)) return undefined;
+  const issue = error.cause.issues.find((item) => item.code === 'too_big');
+  const propertyName = issue?.path.findLast((segment) => typeof segment === 'string');
+  return (
+    issue && `Its “${propertyName}” is over the limit of ${issue.maximum}. Nothing was imported.`
+  );
+}
+
 export function getErrorMessage(error: unknown): ErrorMessage {
   const code = getErrorCode(error);
-  return code ? ERROR_MESSAGES[code] : UNKNOWN_ERROR_MESSAGE;
+  const { title, advice } = code ? ERROR_MESSAGES[code] : UNKNOWN_ERROR_MESSAGE;
+  return { title, advice: describeExceededLimit(error) ?? advice };
 }

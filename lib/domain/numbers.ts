@@ -56,6 +56,8 @@ export function parseNumberText(text: string, locale: Locale): NumberParseResult
   const fraction = digits.slice(decimalIndex + 1);
   const isWholeValid = /^(\d*|[1-9]\d{0,2}([ .,])(\d{2,3}\2)*\d{3})$/.test(whole);
   if (!isWholeValid || !/^\d*$/.test(fraction) || whole + fraction === '') return INVALID_NUMBER;
+  // The locale's decimal separator groups digits only where another separator starts a fraction.
+  if (fraction === '' && whole.includes(locale.decimalSeparator)) return INVALID_NUMBER;
 
   const magnitude = new Decimal(`0${whole.replace(/\D/g, '')}.${fraction}0`);
   if (Math.max(magnitude.precision(true), magnitude.decimalPlaces()) > MAX_DIGIT_COUNT) {

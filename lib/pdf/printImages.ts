@@ -1,8 +1,8 @@
 import { getErrorCode } from '@/lib/domain/errors';
 import { getEvaluation } from '@/lib/domain/form/evaluateForm';
 import type { Attachment, Form } from '@/lib/domain/form/form';
+import { PRINT_CONVERSIONS, type ImageKind } from '@/lib/domain/imageConversions';
 import type { DevicePorts } from '@/lib/ports/dependencies';
-import type { ImageConversion } from '@/lib/ports/imaging';
 
 import { buildDataUri, type Html } from './html';
 import type { Size } from './pageGeometry';
@@ -12,16 +12,7 @@ type PrintImage = Size & { uri: Html };
 /** By file path. A missing or unreadable file has no entry. */
 export type PrintImages = Map<string, PrintImage>;
 
-type ImageSource = { filePath: string; kind: Attachment['kind'] | 'logo' };
-
-// A photo's long edge prints at 3.5 inches at most, where 840 px is about 240 ppi.
-// The other kinds keep their stored size.
-const CONVERSIONS: Record<ImageSource['kind'], ImageConversion> = {
-  photo: { maxLongEdge: 840, format: 'jpeg', quality: 0.75 },
-  scan: { maxLongEdge: 2000, format: 'jpeg', quality: 0.8 },
-  signature: { maxLongEdge: 1000, format: 'png', quality: 1 },
-  logo: { maxLongEdge: 600, format: 'png', quality: 1 },
-};
+type ImageSource = { filePath: string; kind: ImageKind };
 
 /** In print order. */
 export function listVisibleAttachments(form: Form): Attachment[] {
@@ -32,7 +23,7 @@ async function loadPrintImage(
   { imageProcessor, documentFiles }: DevicePorts,
   { filePath, kind }: ImageSource
 ): Promise<PrintImage | null> {
-  const conversion = CONVERSIONS[kind];
+  const conversion = PRINT_CONVERSIONS[kind];
   try {
     const sourceUri = documentFiles.getUri(filePath);
     const { base64, width, height } = await imageProcessor.convertToBase64(sourceUri, conversion);

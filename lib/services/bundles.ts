@@ -1,4 +1,4 @@
-import { insertForm } from '@/lib/database/formRepository';
+import { insertForm, linkFormsToTemplate } from '@/lib/database/formRepository';
 import { hasRecord } from '@/lib/database/recordRepository';
 import { findTemplate, upsertTemplate } from '@/lib/database/templateRepository';
 import type { Environment } from '@/lib/domain/environment';
@@ -22,7 +22,7 @@ export function copyBundle(environment: Environment, bundle: Bundle): Bundle {
     return { ...bundle, template: { ...bundle.template, id, name } };
   }
   const title = buildCopyName(bundle.form.title, LIMITS.formTitleLength);
-  return { ...bundle, form: { ...bundle.form, id, title, isTitleCustom: true } };
+  return { ...bundle, form: { ...bundle.form, id, title } };
 }
 
 /** Returns the path of the logo of the stored template `templateId`, if it equals `logo`. */
@@ -76,6 +76,7 @@ export async function insertMissingTemplate(
 ): Promise<void> {
   if (await hasRecord(connection, 'template', template.id)) return;
   await upsertTemplate(connection, { ...template, isBuiltIn: false });
+  await linkFormsToTemplate(connection, template.id);
 }
 
 async function insertLinkedForm(connection: SqlConnection, form: Form): Promise<void> {

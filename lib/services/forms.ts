@@ -2,7 +2,7 @@ import { listTextAnswers } from '@/lib/database/answerRepository';
 import { listFormFilePaths } from '@/lib/database/fileReferenceRepository';
 import { takeNextFormNumber } from '@/lib/database/formCounterRepository';
 import {
-  deleteFormRows,
+  deleteFormsByIds,
   findLastForm,
   getForm,
   insertForm,
@@ -84,7 +84,7 @@ export async function duplicateForm(
 export async function deleteForms(context: ServiceContext, formIds: string[]): Promise<void> {
   const filePaths = await context.database.write(async (connection) => {
     const paths = await listFormFilePaths(connection, formIds);
-    await deleteFormRows(connection, formIds);
+    await deleteFormsByIds(connection, formIds);
     return paths;
   });
   await deleteUnreferencedFiles(context, filePaths);

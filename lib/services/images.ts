@@ -1,24 +1,13 @@
 import type { CopyResult } from '@/lib/domain/form/copyContent';
 import type { Attachment, FormContent, StoredImage } from '@/lib/domain/form/form';
-import type { ImageConversion } from '@/lib/ports/imaging';
+import { STORAGE_CONVERSIONS, type ImageKind } from '@/lib/domain/imageConversions';
 
 import type { ServiceContext } from './context';
+import { recordError } from './diagnostics';
 import { createFilePath, writeNewFile, type FileExtension, type WriteFile } from './storedFiles';
 
-type ImageKind = Attachment['kind'] | 'logo';
-
-const PHOTO_CONVERSION: ImageConversion = { maxLongEdge: 2000, format: 'jpeg', quality: 0.8 };
-
-// Signatures and logos are PNG because Android encodes transparency as black in a JPEG.
-const CONVERSIONS: Record<ImageKind, ImageConversion> = {
-  photo: PHOTO_CONVERSION,
-  scan: PHOTO_CONVERSION,
-  signature: { maxLongEdge: 1000, format: 'png', quality: 1 },
-  logo: { maxLongEdge: 600, format: 'png', quality: 1 },
-};
-
 export function getImageExtension(kind: ImageKind): FileExtension {
-  return CONVERSIONS[kind].format === 'png' ? 'png' : 'jpg';
+  return STORAGE_CONVERSIONS[kind].format === 'png' ? 'png' : 'jpg';
 }
 
 /** Converts the image at `sourceUri` and writes it as a new file. The caller stores the reference. */
@@ -29,10 +18,17 @@ export async function storeImage(
 ): Promise<StoredImage> {
   const { bytes, width, height } = await context.imageProcessor.convertImage(
     sourceUri,
-    CONVERSIONS[kind]
+    STORAGE_CONVERSIONS[kind]
   );
   const filePath = await writeNewFile(context, getImageExtension(kind), bytes);
   return { filePath, width, height, bytes: bytes.length };
+}
+
+/** Deletes the temporary image that a camera or picker returned. Never rejects. */
+export function deleteSourceImage(context: ServiceContext, sourceUri: string): Promise<void> {
+  return context.imageSources
+    .deleteTemporaryImage(sourceUri)
+    .catch((error: unknown) => recordError(context, 'deleteTemporaryImage', error));
 }
 
 /** Gives each copied attachment its own file. A source file that is missing stays missing in the copy. */

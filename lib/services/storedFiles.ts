@@ -74,7 +74,7 @@ export async function deleteOrphanedFiles(context: ServiceContext): Promise<void
     const launchPrefix = `${directory}/${context.launchId}-`;
     await deleteUnreferencedFiles(
       context,
-      paths.filter((path) => !path.startsWith(launchPrefix))
+      paths.filter((path) => !path.startsWith(launchPrefix) && !context.openedPaths.has(path))
     );
   }
 }

@@ -10,8 +10,7 @@ import { assertTemplateValid } from '@/lib/domain/template/templateIssues';
 import { buildCopyName } from '@/lib/domain/text';
 
 import type { ServiceContext } from './context';
-import { recordError } from './diagnostics';
-import { storeImage } from './images';
+import { deleteSourceImage, storeImage } from './images';
 import { deleteUnreferencedFiles } from './storedFiles';
 
 export function loadTemplate(context: ServiceContext, templateId: string): Promise<Template> {
@@ -61,8 +60,6 @@ export async function pickLogo(context: ServiceContext): Promise<string | null> 
   try {
     return (await storeImage(context, sourceUri, 'logo')).filePath;
   } finally {
-    await context.imageSources
-      .deleteTemporaryImage(sourceUri)
-      .catch((error: unknown) => recordError(context, 'deleteTemporaryImage', error));
+    await deleteSourceImage(context, sourceUri);
   }
 }

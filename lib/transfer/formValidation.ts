@@ -1,9 +1,10 @@
 import { AppError } from '@/lib/domain/errors';
 import { assertAnswerLength } from '@/lib/domain/form/answers';
-import { getFieldKey, type FieldAddress, type Row } from '@/lib/domain/form/form';
+import { getAddressKey, type FieldAddress, type Row } from '@/lib/domain/form/form';
 import { LIMITS } from '@/lib/domain/limits';
 import type { Field, FieldType } from '@/lib/domain/template/field';
 import { isValueValid } from '@/lib/domain/template/fieldValue';
+import { indexSources } from '@/lib/domain/template/references';
 import type { Template } from '@/lib/domain/template/template';
 
 import type { SerializedForm } from './serializedForm';
@@ -18,10 +19,6 @@ const FIELD_TYPES_BY_ATTACHMENT_KIND: Record<'photo' | 'scan' | 'signature', Fie
 
 function assertUnique(keys: string[], keyName: string): void {
   if (new Set(keys).size !== keys.length) throw new Error(`duplicate ${keyName}`);
-}
-
-function getAddressKey({ fieldId, rowId }: FieldAddress): string {
-  return getFieldKey(fieldId, rowId);
 }
 
 function assertRowsValid(template: Template, rows: Row[]): void {
@@ -46,11 +43,7 @@ function createFieldResolver(template: Template, rows: Row[]): ResolveField {
   const sectionIdsByRowId = new Map<string | null, string>(
     rows.map((row) => [row.id, row.sectionId])
   );
-  const sources = new Map(
-    template.sections.flatMap((section) =>
-      section.fields.map((field) => [field.id, { field, section }] as const)
-    )
-  );
+  const sources = indexSources(template.sections);
   return ({ fieldId, rowId }) => {
     const source = sources.get(fieldId);
     if (!source) throw new Error(`no field with id=${fieldId}`);
@@ -67,7 +60,8 @@ function assertAnswersValid(answers: SerializedForm['values'], resolveField: Res
   assertUnique(answers.map(getAddressKey), 'answer address');
   for (const answer of answers) {
     assertAnswerLength(answer);
-    if (!isValueValid(resolveField(answer), answer.value)) {
+    // An empty string is an empty answer of any type.
+    if (!isValueValid(resolveField(answer), answer.value === '' ? null : answer.value)) {
       throw new Error(`invalid value for fieldId=${answer.fieldId}`);
     }
   }

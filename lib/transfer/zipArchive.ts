@@ -45,11 +45,33 @@ function countInflatedBytes(entry: JSZip.JSZipObject, maxByteCount: number): Pro
   });
 }
 
+const END_RECORD_SIGNATURE = 0x06054b50;
+const END_RECORD_LENGTH = 22;
+const END_RECORD_DIRECTORY_OFFSET = 16;
+const DIRECTORY_RECORD_SIGNATURE = 0x02014b50;
+
+/** jszip lists one entry for each name, so only the central directory shows a duplicate. */
+function countDirectoryRecords(bytes: Uint8Array): number {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  let endOffset = bytes.length - END_RECORD_LENGTH;
+  while (view.getUint32(endOffset, true) !== END_RECORD_SIGNATURE) endOffset -= 1;
+  let recordCount = 0;
+  for (
+    let offset = view.getUint32(endOffset + END_RECORD_DIRECTORY_OFFSET, true);
+    offset < endOffset;
+    offset += 1
+  ) {
+    if (view.getUint32(offset, true) === DIRECTORY_RECORD_SIGNATURE) recordCount += 1;
+  }
+  return recordCount;
+}
+
 /** Counts the actual inflated bytes, because the sizes that an archive declares can be false. */
 async function assertArchiveLimits(bytes: Uint8Array, format: FileFormat): Promise<void> {
   const entries = Object.values((await JSZip.loadAsync(bytes)).files);
-  if (entries.length > MAX_ENTRY_COUNT) {
-    throw new Error(`entryCount=${entries.length} exceeds ${MAX_ENTRY_COUNT}`);
+  const recordCount = countDirectoryRecords(bytes);
+  if (recordCount !== entries.length || recordCount > MAX_ENTRY_COUNT) {
+    throw new Error(`invalid recordCount=${recordCount} for nameCount=${entries.length}`);
   }
   let byteCount = 0;
   for (const entry of entries) {
@@ -65,7 +87,7 @@ export async function readZipEntries(bytes: Uint8Array, format: FileFormat): Pro
   const zip = await JSZip.loadAsync(bytes, { checkCRC32: true });
   const entries: ZipEntries = new Map();
   for (const entry of Object.values(zip.files)) {
-    entries.set(entry.name, await entry.async('uint8array'));
+    entries.set(entry.unsafeOriginalName ?? entry.name, await entry.async('uint8array'));
   }
   return entries;
 }

@@ -28,6 +28,7 @@ describe('a draft with each kind of answer', () => {
       [buildField({ label: 'Wipers', type: 'passFail' }), 'fail', { note: 'Split blade' }],
       [buildField({ label: 'Coupling', type: 'passFail' }), 'notApplicable'],
       [buildField({ label: 'Reading', type: 'number', expectedMax: 5 }), 8],
+      [buildField({ label: 'Accepted', helpText: 'except the pump', type: 'checkbox' }), true],
     ];
     const template = buildTemplate({
       fields: answers.map(([field]) => field),
@@ -44,6 +45,7 @@ describe('a draft with each kind of answer', () => {
     ['Missing for an empty required field', 'Required Missing'],
     ['0 for a required number', 'Count 0'],
     ['a date as it was entered', 'Due 1 Mar 2026'],
+    ['the whole of a ticked statement', 'Accepted except the pump Yes'],
     ['the chosen options', 'Work A, C'],
     ['each check, with the note of a Fail', 'Brakes Pass Wipers Fail Split blade Coupling N/A'],
     ['the pass rate without N/A', '1 of 2 passed (50%)'],

@@ -27,7 +27,7 @@ const form = attachImage(attachImage(appendRow(buildForm(template), section), ph
   rowIndex: 1,
 });
 
-async function prepare(context) {
+async function createFixture(context) {
   for (const { filePath } of form.content.attachments)
     await context.documentFiles.writeFile(filePath, new Uint8Array(100));
   await storeForm(context, form);
@@ -73,6 +73,6 @@ const USE_CASES = {
 it.each(Object.entries(USE_CASES))(
   '%s leaves the old or the new state whichever write fails',
   async (_name, run) => {
-    await expectAtomicWrites({ prepare, run });
+    await expectAtomicWrites({ prepare: createFixture, run });
   }
 );

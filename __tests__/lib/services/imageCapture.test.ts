@@ -1,8 +1,9 @@
 import { requireNodeModule } from '@/dev/node/requireNodeModule';
 import { loadForm } from '@/lib/services/forms';
 import { createFormWriter } from '@/lib/services/formWriter';
-import { attachImages, runSystemPicker } from '@/lib/services/imageCapture';
+import { attachImages } from '@/lib/services/imageCapture';
 import { storeImage } from '@/lib/services/images';
+import { runSystemPicker } from '@/lib/services/pendingImages';
 import { startServices } from '@/lib/services/startup';
 import { FormSession } from '@/store/formSession';
 
@@ -81,6 +82,38 @@ it('deletes the source images even if one is unreadable', async () => {
     code: 'imageUnreadable',
   });
   expect(await context.cacheFiles.listFiles('.')).toEqual([]);
+});
+
+it('stores the images after an unreadable one', async () => {
+  const sourceUris = [context.cacheFiles.getUri('missing.jpg'), await createSourceImage(context)];
+
+  await attachImages(context, session, target, sourceUris).catch(() => undefined);
+
+  expect(session.getForm().content.attachments).toHaveLength(1);
+});
+
+it('discards an image whose row was removed during its conversion', async () => {
+  await attachImages(context, session, { ...target, rowId: context.createId() }, [
+    await createSourceImage(context),
+  ]);
+
+  expect(session.getForm().content.attachments).toEqual([]);
+  expect(await listStoredFiles(context)).toEqual([]);
+});
+
+it('finishes only after the image of a pending picker is stored', async () => {
+  void session
+    .runTask(async () => [await createSourceImage(context)])
+    .then((sourceUris) =>
+      session.runTask(() => attachImages(context, session, target, sourceUris))
+    );
+
+  await session.finish();
+
+  expect(await loadForm(context, form.id)).toMatchObject({
+    status: 'complete',
+    content: { attachments: [target] },
+  });
 });
 
 describe('when the process ends while a picker is open', () => {

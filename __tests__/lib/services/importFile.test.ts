@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { findLastForm } from '@/lib/database/formRepository';
+import { getErrorMessage } from '@/lib/domain/errorMessages';
 import { getErrorCode } from '@/lib/domain/errors';
 import { LIMITS } from '@/lib/domain/limits';
 import { readIncomingFile } from '@/lib/services/externalFiles';
@@ -163,4 +164,46 @@ describe('readIncomingFile', () => {
       code: 'fileUnreadable',
     });
   });
+});
+
+it('links an earlier form to its template when that template is imported', async () => {
+  await importBytes(recipient, formArchive);
+
+  await importBytes(recipient, templateFile);
+
+  expect((await readLibrary(recipient)).forms).toMatchObject([{ templateId: form.template.id }]);
+});
+
+it('names the limit that a text in the file exceeds', async () => {
+  const bytes = await editArchive(
+    formArchive,
+    (document) => (document.form.attachments[0].caption = 'x'.repeat(301))
+  );
+
+  const { advice } = await previewImport(recipient, bytes).catch(getErrorMessage);
+
+  expect(advice).toBe('Its “caption” is over the limit of 300. Nothing was imported.');
+});
+
+it('reads an image whose entry name has path segments', async () => {
+  const bytes = await editArchive(formArchive, (document, zip) => {
+    document.form.attachments[0].entryName = '../a.jpg';
+    zip.file('../a.jpg', buildImageBytes('moved'), { createFolders: false });
+  });
+
+  const { bundle } = await previewImport(recipient, bytes);
+
+  expect(Array.from(bundle.images.values())).toEqual([buildImageBytes('moved')]);
+});
+
+it('refuses an archive in which two entries have one name', async () => {
+  const bytes = await editArchive(formArchive, (_document, zip) =>
+    zip.file('entry-a', 'a').file('entry-b', 'b')
+  );
+  const bytesWithDuplicate = Buffer.from(
+    Buffer.from(bytes).toString('latin1').replaceAll('entry-b', 'entry-a'),
+    'latin1'
+  );
+
+  await expect(previewImport(recipient, bytesWithDuplicate)).rejects.toThrow('recordCount=4');
 });

@@ -107,3 +107,12 @@ it('refuses to write more JSON than an import accepts', async () => {
   const form = buildFormOf(...Array.from({ length: fieldCount }, () => buildField(properties)));
   await expect(encodeFormArchive(context, form)).rejects.toMatchObject({ code: 'jsonSizeLimit' });
 });
+
+it("omits a valid number's typed text, which another locale would misread", async () => {
+  const weight = buildField({ type: 'number' });
+  const form = answerField(buildFormOf(weight), weight, 1.25, { inputText: '1,250' });
+
+  const bundle = await decodeFile(context, await encodeFormArchive(context, form), SHARED_FORMAT);
+
+  expect(getEvaluatedField(bundle.form, weight).answer.inputText).toBeUndefined();
+});

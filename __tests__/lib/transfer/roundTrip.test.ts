@@ -20,7 +20,7 @@ function selectVisibleParts({ content, templateId, isImported, ...properties }) 
       key,
       value,
       note,
-      inputText: answer?.inputText,
+      invalidText: value === null && answer?.inputText,
       attachments,
     })),
   };

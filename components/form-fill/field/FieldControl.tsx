@@ -49,7 +49,7 @@ function ValueControl({ item, hasError, focusChain }: FieldControlProps): ReactE
   function changeAnswer(input: AnswerInput): void {
     try {
       void session.setContent(
-        setAnswer(context, session.getForm().content, { fieldId: field.id, rowId }, input)
+        setAnswer(context, session.getForm(), { fieldId: field.id, rowId }, input)
       );
     } catch (error) {
       reportError(context, 'setAnswer', error);

@@ -2,7 +2,8 @@ import { useServices } from '@/components/app/contexts';
 import { countFreeAttachments } from '@/lib/domain/form/attachments';
 import type { FieldAddress } from '@/lib/domain/form/form';
 import { recordError } from '@/lib/services/diagnostics';
-import { attachImages, runSystemPicker, type ImageTarget } from '@/lib/services/imageCapture';
+import { attachImages, type ImageTarget } from '@/lib/services/imageCapture';
+import { runSystemPicker } from '@/lib/services/pendingImages';
 import { showDialog } from '@/store/dialogStore';
 
 import { showAttachmentLimit } from '../attachmentLimit';
@@ -21,16 +22,18 @@ export function usePhotoActions(address: FieldAddress): PhotoActions {
   const context = useServices();
   const session = useSession();
   const { imageSources } = context;
-  const countFree = (): number => countFreeAttachments(session.getForm(), address);
+  const countRemainingAttachments = (): number => countFreeAttachments(session.getForm(), address);
 
   async function checkCapacity(): Promise<boolean> {
-    if (countFree() <= 0) await showAttachmentLimit(session);
-    return countFree() > 0;
+    if (countRemainingAttachments() <= 0) await showAttachmentLimit(session);
+    return countRemainingAttachments() > 0;
   }
 
   async function addImages(kind: ImageTarget['kind'], sourceUris: string[]): Promise<boolean> {
     try {
-      const skippedCount = await attachImages(context, session, { ...address, kind }, sourceUris);
+      const skippedCount = await session.runTask(() =>
+        attachImages(context, session, { ...address, kind }, sourceUris)
+      );
       if (skippedCount > 0) await showAttachmentLimit(session);
       return skippedCount === 0 && session.status.getState().failure === null;
     } catch (error) {
@@ -43,10 +46,11 @@ export function usePhotoActions(address: FieldAddress): PhotoActions {
     kind: ImageTarget['kind'],
     pickImages: () => Promise<string[]>
   ): Promise<void> {
-    await addImages(
-      kind,
-      await runSystemPicker(context, session.getForm().id, { ...address, kind }, pickImages)
+    // iOS closes its picker before it has downloaded the chosen images.
+    const sourceUris = await session.runTask(() =>
+      runSystemPicker(context, session.getForm().id, { ...address, kind }, pickImages)
     );
+    await addImages(kind, sourceUris);
   }
 
   // Android downloads its scanner on first use, which fails offline.
@@ -64,8 +68,11 @@ export function usePhotoActions(address: FieldAddress): PhotoActions {
   return {
     checkCapacity,
     addImages,
-    addFromLibrary: () => addFromPicker('photo', () => imageSources.pickImages(countFree())),
+    addFromLibrary: () =>
+      addFromPicker('photo', () => imageSources.pickImages(countRemainingAttachments())),
     addFromScanner: () =>
-      addFromPicker('scan', () => imageSources.scanPages(countFree()).catch(offerCroppedPhoto)),
+      addFromPicker('scan', () =>
+        imageSources.scanPages(countRemainingAttachments()).catch(offerCroppedPhoto)
+      ),
   };
 }

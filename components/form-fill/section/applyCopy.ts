@@ -7,29 +7,36 @@ import { deleteUnreferencedFiles, runWithFileRollback } from '@/lib/services/sto
 import type { FormSession } from '@/store/formSession';
 
 /** Applies `buildCopy` to the open form, with new files for its photos, and offers Undo. */
-export async function applyCopy(
+export function applyCopy(
   context: ServiceContext,
   session: FormSession,
   message: string,
   buildCopy: (form: Form) => CopyResult
 ): Promise<void> {
-  const form = session.getForm();
-  const copy = buildCopy(form);
-  const content = await runWithFileRollback(context, (writeFile) =>
-    copyAttachmentFiles(context, copy, writeFile)
-  );
-  if (session.getForm() === form) {
+  /** Returns false, and discards the copy, if the user changed the form while files were copied. */
+  async function tryApplyCopy(): Promise<boolean> {
+    const form = session.getForm();
+    const copy = buildCopy(form);
+    const content = await runWithFileRollback(context, (writeFile) =>
+      copyAttachmentFiles(context, copy, writeFile)
+    );
+    if (session.getForm() !== form) {
+      const existingPaths = listAttachmentPaths(copy.content);
+      await deleteUnreferencedFiles(
+        context,
+        listAttachmentPaths(content).filter((path) => !existingPaths.includes(path))
+      );
+      return false;
+    }
     session.setContentWithUndo(content, {
       message,
       detail: describeSkippedItems(copy.skippedCount),
     });
-    return;
+    return true;
   }
-  // `content` lacks a change that the user made while the files were copied, so the copy restarts.
-  const existingPaths = listAttachmentPaths(copy.content);
-  await deleteUnreferencedFiles(
-    context,
-    listAttachmentPaths(content).filter((path) => !existingPaths.includes(path))
-  );
-  await applyCopy(context, session, message, buildCopy);
+
+  return session.runTask(async () => {
+    let isApplied = false;
+    while (!isApplied) isApplied = await tryApplyCopy();
+  });
 }

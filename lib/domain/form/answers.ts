@@ -1,14 +1,17 @@
 import type { Environment } from '../environment';
 import { AppError } from '../errors';
 import { LIMITS } from '../limits';
+import { cacheEvaluation, getEvaluation } from './evaluateForm';
 import type { EvaluatedField, EvaluatedRow } from './evaluation';
 import {
   getFieldKey,
   indexAnswers,
   type Answer,
   type FieldAddress,
+  type FormBody,
   type FormContent,
 } from './form';
+import { patchEvaluation } from './patchEvaluation';
 
 export type AnswerInput = Pick<Answer, 'value' | 'note' | 'inputText'>;
 
@@ -47,12 +50,16 @@ function createUserAnswer(
 
 export function setAnswer(
   environment: Environment,
-  content: FormContent,
+  form: FormBody,
   address: FieldAddress,
   input: AnswerInput
 ): FormContent {
   assertAnswerLength(input);
-  return mergeAnswers(content, [createUserAnswer(environment, content, address, input)]);
+  const answer = createUserAnswer(environment, form.content, address, input);
+  const content = mergeAnswers(form.content, [answer]);
+  const evaluation = patchEvaluation(getEvaluation(form), answer);
+  if (evaluation) cacheEvaluation({ template: form.template, content }, evaluation);
+  return content;
 }
 
 export function listUnansweredChecks(rows: EvaluatedRow[]): EvaluatedField[] {

@@ -3,6 +3,7 @@ import { AppError } from '../errors';
 import { LIMITS } from '../limits';
 import { getEvaluation, listRowIds } from './evaluateForm';
 import {
+  getAddressKey,
   getFieldKey,
   type Attachment,
   type FieldAddress,
@@ -14,9 +15,7 @@ import { needsAttachment } from '../template/field';
 
 /** Keys of the empty signature and required photo fields. Hidden ones count, as they can appear. */
 function listReservedKeys({ template, content }: FormBody): string[] {
-  const filledKeys = new Set(
-    content.attachments.map(({ fieldId, rowId }) => getFieldKey(fieldId, rowId))
-  );
+  const filledKeys = new Set(content.attachments.map(getAddressKey));
   return template.sections
     .flatMap((section) =>
       section.fields
@@ -33,7 +32,7 @@ function listReservedKeys({ template, content }: FormBody): string[] {
  * is reserved for that field counts as free.
  */
 export function countFreeAttachments(form: FormBody, address?: FieldAddress): number {
-  const ownKey = address && getFieldKey(address.fieldId, address.rowId);
+  const ownKey = address && getAddressKey(address);
   const reservedCount = listReservedKeys(form).filter((key) => key !== ownKey).length;
   return LIMITS.attachmentCount - form.content.attachments.length - reservedCount;
 }
@@ -46,10 +45,7 @@ export function assertAttachmentLimit(form: FormBody): void {
 export function listHiddenAttachments(form: FormBody): Attachment[] {
   const { fieldsByKey } = getEvaluation(form);
   return form.content.attachments.filter(
-    (attachment) =>
-      !fieldsByKey
-        .get(getFieldKey(attachment.fieldId, attachment.rowId))
-        ?.attachments.includes(attachment)
+    (attachment) => !fieldsByKey.get(getAddressKey(attachment))?.attachments.includes(attachment)
   );
 }
 

@@ -6,8 +6,10 @@ import { getEvaluation } from './evaluateForm';
 import type { EvaluatedField } from './evaluation';
 import {
   EMPTY_CONTENT,
+  getAddressKey,
   getFieldKey,
   type Answer,
+  type AnswerSource,
   type Attachment,
   type FormBody,
   type FormContent,
@@ -38,7 +40,8 @@ export function isCopyable({ source, field }: FieldCopy): boolean {
 export function copyFields(
   environment: Environment,
   form: FormBody,
-  requestedCopies: FieldCopy[]
+  requestedCopies: FieldCopy[],
+  answerSource: AnswerSource = 'copied'
 ): CopyResult {
   const copies = requestedCopies.filter(isCopyable);
   const updatedAt = environment.getCurrentTime().toISOString();
@@ -49,14 +52,14 @@ export function copyFields(
       rowId,
       value: adaptValue(source, field),
       note: source.note || undefined,
-      source: 'copied',
+      source: answerSource,
       updatedAt,
     }));
   const targetKeys = new Set(copies.map(({ field, rowId }) => getFieldKey(field.id, rowId)));
   let content: FormContent = {
     ...mergeAnswers(form.content, answers),
     attachments: form.content.attachments.filter(
-      ({ fieldId, rowId }) => !targetKeys.has(getFieldKey(fieldId, rowId))
+      (attachment) => !targetKeys.has(getAddressKey(attachment))
     ),
   };
 
@@ -87,7 +90,8 @@ export function duplicateRow(environment: Environment, form: FormBody, row: Row)
   return copyFields(
     environment,
     { template: form.template, content: insertRow(form, newRow, index) },
-    copies
+    copies,
+    'user'
   );
 }
 

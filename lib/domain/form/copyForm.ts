@@ -7,7 +7,14 @@ import { copyFields, isCopyable, type CopyResult, type FieldCopy } from './copyC
 import { adaptValue } from './defaults';
 import { getEvaluation } from './evaluateForm';
 import type { EvaluatedRow } from './evaluation';
-import { getFieldKey, type Answer, type FormBody, type FormContent } from './form';
+import {
+  getAddressKey,
+  getFieldKey,
+  type Answer,
+  type Attachment,
+  type FormBody,
+  type FormContent,
+} from './form';
 import { deleteRows, listSectionRows } from './rows';
 
 export type ConflictResolution = 'keepMine' | 'replace';
@@ -54,18 +61,32 @@ function listSectionCopies(target: FormBody, sourceForm: FormBody): SectionCopy[
     );
 }
 
+/** Unchecking a checkbox is input. Clearing a text is not. */
 function isEnteredByUser(answer: Answer | undefined): answer is Answer {
-  return answer?.source === 'user' && !(isValueEmpty(answer.value) && isBlank(answer.inputText));
+  if (answer?.source !== 'user') return false;
+  return answer.value === false || !isValueEmpty(answer.value) || !isBlank(answer.inputText);
+}
+
+function isSamePhoto(first: Attachment, second: Attachment): boolean {
+  return (
+    first.createdAt === second.createdAt &&
+    first.bytes === second.bytes &&
+    first.caption === second.caption
+  );
 }
 
 /** Whether the user's input at this address is lost when `copy`, or nothing, replaces it. */
 function isUserInputLost(content: FormContent, key: string, copy: FieldCopy | undefined): boolean {
-  if (content.attachments.some(({ fieldId, rowId }) => getFieldKey(fieldId, rowId) === key))
-    return true;
+  const isPhotoLost = content.attachments.some(
+    (photo) =>
+      getAddressKey(photo) === key &&
+      !copy?.source.attachments.some((source) => isSamePhoto(photo, source))
+  );
+  if (isPhotoLost) return true;
   const answer = content.answers[key];
   if (!isEnteredByUser(answer)) return false;
   if (!copy || !areValuesEqual(answer.value, adaptValue(copy.source, copy.field))) return true;
-  return !isBlank(answer.note) && answer.note !== copy.source.note;
+  return answer.value === 'fail' && !isBlank(answer.note) && answer.note !== copy.source.note;
 }
 
 function isFieldConflict(content: FormContent, copy: FieldCopy): boolean {

@@ -21,8 +21,8 @@ import { getFieldKey, type Attachment, type FormBody, type FormContent } from '.
 
 type RowPosition = Pick<EvaluatedField, 'section' | 'sectionIndex' | 'rowId' | 'rowIndex'>;
 
-/** The input of a pass, and the visible fields that it has evaluated so far. */
-type Pass = {
+/** The input of an evaluation, and the visible fields that it has evaluated so far. */
+type EvaluationState = {
   content: FormContent;
   fieldsByKey: Map<string, EvaluatedField>;
   /** By field id, the values of a repeating section's field in all of its rows. */
@@ -31,23 +31,31 @@ type Pass = {
 
 const NO_ATTACHMENTS: Attachment[] = [];
 
-function findSource(pass: Pass, fieldId: string, rowId: string | null): EvaluatedField | undefined {
-  return pass.fieldsByKey.get(fieldId) ?? pass.fieldsByKey.get(getFieldKey(fieldId, rowId));
+function findSource(
+  state: EvaluationState,
+  fieldId: string,
+  rowId: string | null
+): EvaluatedField | undefined {
+  return state.fieldsByKey.get(fieldId) ?? state.fieldsByKey.get(getFieldKey(fieldId, rowId));
 }
 
-function isVisible(pass: Pass, condition: Condition | undefined, rowId: string | null): boolean {
-  return !condition || isConditionMet(condition, findSource(pass, condition.fieldId, rowId));
+function isVisible(
+  state: EvaluationState,
+  condition: Condition | undefined,
+  rowId: string | null
+): boolean {
+  return !condition || isConditionMet(condition, findSource(state, condition.fieldId, rowId));
 }
 
 function listOperands(
-  pass: Pass,
+  state: EvaluationState,
   field: FieldOfType<'calculation'>,
   position: RowPosition
 ): FieldValue[] {
   return field.calculation.operandFieldIds.flatMap((fieldId) => {
-    const column = pass.columns.get(fieldId);
+    const column = state.columns.get(fieldId);
     if (column && column.section !== position.section) return column.values;
-    return [findSource(pass, fieldId, position.rowId)?.value ?? null];
+    return [findSource(state, fieldId, position.rowId)?.value ?? null];
   });
 }
 
@@ -57,19 +65,25 @@ function getValueFlag(field: Field, value: FieldValue): Flag | null {
   return isInRange(value, field.expectedMin, field.expectedMax) ? null : 'outsideExpectedRange';
 }
 
-function evaluateField(pass: Pass, field: Field, position: RowPosition): EvaluatedField {
+function evaluateField(
+  state: EvaluationState,
+  field: Field,
+  position: RowPosition
+): EvaluatedField {
   const { section, sectionIndex, rowId, rowIndex } = position;
   const key = getFieldKey(field.id, rowId);
-  const answer = pass.content.answers[key];
+  const answer = state.content.answers[key];
   const calculation =
     field.type === 'calculation'
-      ? calculateValue(field, listOperands(pass, field, position))
+      ? calculateValue(field, listOperands(state, field, position))
       : undefined;
   const value = (calculation ?? answer)?.value ?? null;
   const flag = calculation?.isIncomplete ? 'incompleteCalculation' : getValueFlag(field, value);
   const attachments =
     field.type === 'photo' || field.type === 'signature' || flag === 'fail'
-      ? pass.content.attachments.filter((item) => item.fieldId === field.id && item.rowId === rowId)
+      ? state.content.attachments.filter(
+          (item) => item.fieldId === field.id && item.rowId === rowId
+        )
       : NO_ATTACHMENTS;
   const isAnswered = attachments.length > 0 || !isValueEmpty(value);
   return {
@@ -90,21 +104,21 @@ function evaluateField(pass: Pass, field: Field, position: RowPosition): Evaluat
   };
 }
 
-function registerField(pass: Pass, evaluatedField: EvaluatedField): void {
+function registerField(state: EvaluationState, evaluatedField: EvaluatedField): void {
   const { key, field, section, value } = evaluatedField;
-  pass.fieldsByKey.set(key, evaluatedField);
+  state.fieldsByKey.set(key, evaluatedField);
   if (!section.isRepeatable) return;
-  const column = pass.columns.get(field.id) ?? { section, values: [] };
+  const column = state.columns.get(field.id) ?? { section, values: [] };
   column.values.push(value);
-  pass.columns.set(field.id, column);
+  state.columns.set(field.id, column);
 }
 
-function evaluateRow(pass: Pass, position: RowPosition): EvaluatedRow {
+function evaluateRow(state: EvaluationState, position: RowPosition): EvaluatedRow {
   const fields: EvaluatedField[] = [];
   for (const field of position.section.fields) {
-    if (!isVisible(pass, field.visibilityCondition, position.rowId)) continue;
-    const evaluatedField = evaluateField(pass, field, position);
-    registerField(pass, evaluatedField);
+    if (!isVisible(state, field.visibilityCondition, position.rowId)) continue;
+    const evaluatedField = evaluateField(state, field, position);
+    registerField(state, evaluatedField);
     fields.push(evaluatedField);
   }
   return { id: position.rowId, fields };
@@ -120,20 +134,20 @@ export function listRowIds(content: FormContent, section: Section): (string | nu
  * so one pass in display order is enough.
  */
 export function evaluateForm(template: Template, content: FormContent): FormEvaluation {
-  const pass: Pass = { content, fieldsByKey: new Map(), columns: new Map() };
+  const state: EvaluationState = { content, fieldsByKey: new Map(), columns: new Map() };
   const sections: EvaluatedSection[] = [];
   template.sections.forEach((section, sectionIndex) => {
-    if (!isVisible(pass, section.visibilityCondition, null)) return;
+    if (!isVisible(state, section.visibilityCondition, null)) return;
     const rows = listRowIds(content, section).map((rowId, rowIndex) =>
-      evaluateRow(pass, { section, sectionIndex, rowId, rowIndex })
+      evaluateRow(state, { section, sectionIndex, rowId, rowIndex })
     );
     if (rows.some((row) => row.fields.length > 0)) sections.push({ section, sectionIndex, rows });
   });
-  const fields = Array.from(pass.fieldsByKey.values());
+  const fields = Array.from(state.fieldsByKey.values());
   return {
     sections,
     fields,
-    fieldsByKey: pass.fieldsByKey,
+    fieldsByKey: state.fieldsByKey,
     missingFields: fields.filter(({ isMissing }) => isMissing),
     flaggedFields: fields.filter(({ flag }) => flag !== null),
     requiredCount: fields.filter(({ field }) => isFieldRequired(field)).length,
@@ -145,11 +159,15 @@ const evaluationCache = new WeakMap<
   { template: Template; evaluation: FormEvaluation }
 >();
 
+export function cacheEvaluation({ template, content }: FormBody, evaluation: FormEvaluation): void {
+  evaluationCache.set(content, { template, evaluation });
+}
+
 /** `evaluateForm`, computed once for each version of a form's content. */
 export function getEvaluation({ template, content }: FormBody): FormEvaluation {
   const cached = evaluationCache.get(content);
   if (cached?.template === template) return cached.evaluation;
   const evaluation = evaluateForm(template, content);
-  evaluationCache.set(content, { template, evaluation });
+  cacheEvaluation({ template, content }, evaluation);
   return evaluation;
 }

@@ -81,10 +81,12 @@ export function getFieldKey(fieldId: string, rowId: string | null): string {
   return rowId === null ? fieldId : `${fieldId}:${rowId}`;
 }
 
+export function getAddressKey({ fieldId, rowId }: FieldAddress): string {
+  return getFieldKey(fieldId, rowId);
+}
+
 export function indexAnswers(answers: Answer[]): FormContent['answers'] {
-  return Object.fromEntries(
-    answers.map((answer) => [getFieldKey(answer.fieldId, answer.rowId), answer])
-  );
+  return Object.fromEntries(answers.map((answer) => [getAddressKey(answer), answer]));
 }
 
 /** False while the form holds nothing but its default values. */

@@ -38,11 +38,11 @@ function updateForm(environment: Environment, form: Form, changes: Partial<Form>
 
 /** Returns the form to Draft with new content, and updates its signatures and automatic title. */
 export function replaceContent(environment: Environment, form: Form, content: FormContent): Form {
-  return restoreContent(environment, form, markChangedSignatures(form, content));
+  return applyContent(environment, form, markChangedSignatures(form, content));
 }
 
-/** For Undo: like `replaceContent`, but the signatures in `content` keep the state they had. */
-export function restoreContent(environment: Environment, form: Form, content: FormContent): Form {
+/** Like `replaceContent`, but marks no signature. Undo uses it to restore earlier content. */
+export function applyContent(environment: Environment, form: Form, content: FormContent): Form {
   const { locale } = environment;
   const updatedForm = { ...reopenForm(environment, form), content };
   const isTitleCurrent =

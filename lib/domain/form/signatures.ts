@@ -1,6 +1,6 @@
 import { getEvaluation } from './evaluateForm';
 import type { EvaluatedField, FormEvaluation } from './evaluation';
-import { getFieldKey, type Attachment, type Form, type FormContent } from './form';
+import { getAddressKey, type Attachment, type Form, type FormContent } from './form';
 import { areValuesEqual } from '../template/fieldValue';
 
 export const CHANGED_AFTER_SIGNING_TEXT = 'Changed after signing';
@@ -13,9 +13,7 @@ function listSignedFields(
   evaluation: FormEvaluation,
   signature: Attachment
 ): EvaluatedField[] | null {
-  const signatureField = evaluation.fieldsByKey.get(
-    getFieldKey(signature.fieldId, signature.rowId)
-  );
+  const signatureField = evaluation.fieldsByKey.get(getAddressKey(signature));
   if (!signatureField) return null;
   const isInOtherRow = ({ section, rowId }: EvaluatedField): boolean =>
     section === signatureField.section && rowId !== signatureField.rowId;

@@ -109,3 +109,8 @@ export function isFieldRequired(field: Field): boolean {
 export function needsAttachment(field: Field): boolean {
   return field.type === 'signature' || (field.type === 'photo' && field.required);
 }
+
+/** The help text of a statement that the user reads, ticks or signs is part of the record. */
+export function getStatementText({ type, helpText = '' }: Field): string {
+  return type === 'heading' || type === 'checkbox' || type === 'signature' ? helpText.trim() : '';
+}

@@ -48,9 +48,7 @@ export function findFieldRuleIssues(
 }
 
 /** Reversed ranges and invalid references, in display order. */
-export function findRuleIssues(
-  template: Pick<Template, 'sections' | 'titleFieldId'>
-): TemplateIssue[] {
+function findRuleIssues(template: Pick<Template, 'sections' | 'titleFieldId'>): TemplateIssue[] {
   const issues: TemplateIssue[] = [];
   const sources = new Map<string, FieldSource>();
   template.sections.forEach((section, sectionIndex) => {

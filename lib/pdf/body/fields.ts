@@ -4,7 +4,7 @@ import { html, type Html } from '../html';
 import { createBreakableBlock, estimateLineCount, groupAdjacent, type Block } from './blocks';
 import type { BodyContext } from './bodyContext';
 import { renderFigureRows, renderSignatureRow } from './figures';
-import { getValueText, renderFlagNote, renderValue } from './values';
+import { getValueText, renderFlagNote, renderStatementText, renderValue } from './values';
 
 // In characters.
 const VALUE_COLUMN_LINE_LENGTH = 58;
@@ -34,9 +34,9 @@ function renderLongText(text: string, isRuled: boolean): Block {
   return isAtomic ? { kind: 'atomic', content } : createBreakableBlock(content);
 }
 
-function renderRow({ field }: EvaluatedField, value: Html, isRuled: boolean): Html {
+function renderRow(item: EvaluatedField, value: Html, isRuled: boolean): Html {
   return html`<div class="row ${isRuled && 'ruled'}">
-    <div class="text muted label">${field.label}</div>
+    <div class="text muted label">${item.field.label}${renderStatementText(item)}</div>
     <div class="value">${value}</div>
   </div>`;
 }
@@ -62,7 +62,10 @@ function renderField(context: BodyContext, item: EvaluatedField, isTotal: boolea
   const { locale } = context;
   if (item.field.type === 'heading') {
     return [
-      { kind: 'keepWithNext', content: html`<h3 class="text ruled">${item.field.label}</h3>` },
+      {
+        kind: 'keepWithNext',
+        content: html`<h3 class="text ruled">${item.field.label}</h3>${renderStatementText(item)}`,
+      },
     ];
   }
   if (item.flag === 'fail') return renderFail(context, item);

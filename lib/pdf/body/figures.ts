@@ -8,7 +8,7 @@ import { html, type Html } from '../html';
 import { listVisibleAttachments } from '../printImages';
 import { estimateLineCount, groupAdjacent, type Block } from './blocks';
 import type { BodyContext } from './bodyContext';
-import { renderEmptyValue } from './values';
+import { renderEmptyValue, renderStatementText } from './values';
 
 /** The points that a scan leaves free on its page, for its headings and caption. */
 const SCAN_CLEARANCE = 100;
@@ -95,6 +95,7 @@ function renderSignature(context: BodyContext, item: EvaluatedField): Html {
       ${signature ? renderSignatureImage(context, signature) : renderEmptyValue(item)}
     </div>
     <div class="text strong">${item.field.label}</div>
+    ${renderStatementText(item)}
     ${signedAt && html`<div class="small">Signed ${signedAt}</div>`}
     ${signature?.isChangedAfterSigning && html`<div class="small warning">${CHANGED_AFTER_SIGNING_TEXT}</div>`}
   </div>`;

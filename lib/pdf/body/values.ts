@@ -1,6 +1,7 @@
 import { describeFlag } from '@/lib/domain/form/describeEvaluation';
 import type { EvaluatedField } from '@/lib/domain/form/evaluation';
 import type { Locale } from '@/lib/domain/locale';
+import { getStatementText } from '@/lib/domain/template/field';
 import { isPassFailValue } from '@/lib/domain/template/fieldValue';
 import { EMPTY_VALUE_TEXT, formatValue } from '@/lib/domain/template/formatValue';
 
@@ -31,4 +32,9 @@ export function renderFlagNote(item: EvaluatedField, locale: Locale): Html | nul
   const text = describeFlag(item, locale);
   if (text === '') return null;
   return html`<div class="text ${item.flag === 'fail' ? 'fail-note' : 'flag-reason'}">${text}</div>`;
+}
+
+export function renderStatementText({ field }: EvaluatedField): Html | null {
+  const text = getStatementText(field);
+  return text === '' ? null : html`<div class="text muted">${text}</div>`;
 }

@@ -1,7 +1,7 @@
 import { raiseFormCounter } from '@/lib/database/formCounterRepository';
 import type { RecordCounts } from '@/lib/database/recordRepository';
 import { hasRestoredCopy, insertRestoredCopy } from '@/lib/database/restoredCopyRepository';
-import { readSettings } from '@/lib/database/settingsRepository';
+import { readChangedSettings } from '@/lib/database/settingsRepository';
 import { yieldToEventLoop, type ProgressOptions } from '@/lib/domain/concurrency';
 import { DEFAULT_SETTINGS, settingsSchema } from '@/lib/domain/settings';
 import type { SqlConnection } from '@/lib/ports/database';
@@ -37,13 +37,16 @@ async function restoreManifest(
   await context.database.write(async (connection) => {
     for (const counter of formCounters) await raiseFormCounter(connection, counter);
   });
-  const currentSettings = await context.database.read(readSettings);
-  const unchangedNames = settingsSchema
+  const changedSettings = await context.database.read(readChangedSettings);
+  const restoredNames = settingsSchema
     .keyof()
-    .options.filter((name) => name in settings && currentSettings[name] === DEFAULT_SETTINGS[name]);
+    .options.filter(
+      (name) =>
+        name in settings && settings[name] !== DEFAULT_SETTINGS[name] && !(name in changedSettings)
+    );
   await saveSettings(
     context,
-    Object.fromEntries(unchangedNames.map((name) => [name, settings[name]]))
+    Object.fromEntries(restoredNames.map((name) => [name, settings[name]]))
   );
 }
 

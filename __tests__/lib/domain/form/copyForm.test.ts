@@ -96,6 +96,31 @@ describe('into a later template version', () => {
   });
 });
 
+it('keeps a checkbox that the user unchecked under keepMine', () => {
+  const checkbox = buildField({ type: 'checkbox' });
+  const form = buildForm(buildTemplate({ fields: [checkbox] }));
+
+  expect(
+    listCopiedValues(
+      answerField(form, checkbox, false),
+      answerField(form, checkbox, true),
+      'keepMine'
+    )
+  ).toEqual([false]);
+});
+
+it("does not count a former Fail's hidden note as a conflict", () => {
+  const check = buildField({ type: 'passFail' });
+  const form = buildForm(buildTemplate({ fields: [check] }));
+
+  expect(
+    countCopyConflicts(
+      answerField(form, check, 'pass', { note: 'Worn' }),
+      answerField(form, check, 'pass')
+    )
+  ).toBe(0);
+});
+
 it('does not copy a hidden answer', () => {
   const toggle = buildField({ type: 'checkbox' });
   const hidden = buildField({
@@ -123,6 +148,13 @@ describe('attachments', () => {
     expect(
       copyForm(environment, buildForm(template), source, 'replace').content.attachments
     ).toMatchObject([{ kind: 'photo' }]);
+  });
+
+  it('does not count photos that it copied earlier as a conflict', () => {
+    const source = attachImage(buildForm(template), photo);
+    const { content } = copyForm(environment, buildForm(template), source, 'replace');
+
+    expect(countCopyConflicts({ template, content }, source)).toBe(0);
   });
 
   it('copies the photos that fit and counts the rest', () => {

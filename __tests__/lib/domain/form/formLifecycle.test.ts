@@ -66,7 +66,7 @@ it.each([
   ['a rename', (form) => renameForm(environment, form, 'a')],
   ['Finish', (form) => completeForm(environment, form)],
   ['Edit', (form) => reopenForm(environment, form)],
-])('increases updatedAt for %s while the clock stands still', (_name, change) => {
+])('increases updatedAt for %s with a fixed clock', (_name, change) => {
   const form = buildTitledForm();
   expect(Date.parse(change(form).updatedAt)).toBeGreaterThan(Date.parse(form.updatedAt));
 });

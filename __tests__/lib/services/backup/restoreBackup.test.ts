@@ -2,6 +2,7 @@ import { rmSync, truncateSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { raiseFormCounter } from '@/lib/database/formCounterRepository';
+import { findLastForm } from '@/lib/database/formRepository';
 import { readSettings } from '@/lib/database/settingsRepository';
 import { getErrorCode } from '@/lib/domain/errors';
 import { renameForm } from '@/lib/domain/form/formLifecycle';
@@ -49,6 +50,13 @@ describe('when the device has changed since the backup', () => {
 
   it("keeps the device's versions and adds the backup's as copies", async () => {
     expect(await listTitles(source)).toEqual(EXPECTED_TITLES);
+  });
+
+  it("keeps the device's version as the last form", async () => {
+    const lastForm = await source.database.read((connection) =>
+      findLastForm(connection, form.templateId, null)
+    );
+    expect(lastForm.title).toBe('Truck 3');
   });
 
   it('adds nothing the second time', async () => {
@@ -141,4 +149,14 @@ it("keeps the device's records whichever write fails, and completes on a second 
     await restoreFromPath(context, backupPath);
     expect(await readLibrary(context)).toEqual(expectedLibrary);
   });
+});
+
+it('keeps a setting that the user changed back to its default', async () => {
+  await saveSettings(source, { pageSize: 'Letter' });
+  const letterBackupPath = await writeBackup(source);
+  await saveSettings(source, { pageSize: 'A4' });
+
+  await restoreFromPath(source, letterBackupPath);
+
+  expect((await source.database.read(readSettings)).pageSize).toBe('A4');
 });
