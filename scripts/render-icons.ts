@@ -8,16 +8,19 @@ const DEFINITIONS = `
   <linearGradient id="background" x2="1" y2="1">
     <stop stop-color="#3B7BFF"/><stop offset="1" stop-color="#1A46B8"/>
   </linearGradient>
-  <mask id="barbs">
-    <rect width="100" height="100" fill="#fff"/>
-    <path d="M38 66Q50 44 65 31Q53 46 41 67zM56 49l17-4-1 3zM48 59l15-1-2 3z"/>
+  <mask id="barbs" maskUnits="userSpaceOnUse" x="-50" y="-90" width="100" height="100">
+    <rect x="-50" y="-90" width="100" height="100" fill="#fff"/>
+    <path d="M-1.5-28a1.5 1.5 0 0 0 3 0Q0-48 4-67Q-2-48-1.5-28zM5-29l17-16v6zM6-44l16-16v6z"/>
   </mask>`;
 
-/** A quill whose shaft ends in a check mark, scaled about the center of the 100-unit canvas. */
+/**
+ * A quill whose shaft ends in a check mark, scaled about the center of the 100-unit canvas. It is
+ * drawn upright, with the origin at the corner of the check mark.
+ */
 function drawQuill(scale: number): string {
-  return `<g transform="translate(50 50) scale(${scale}) translate(-50 -50)">
-    <path mask="url(#barbs)" fill="#fff" d="M40 66C37 42 53 23 79 19C78 44 66 63 40 66z"/>
-    <path d="M21 67l12 12 8-15" fill="none" stroke="#fff" stroke-width="5" stroke-linecap="round" stroke-linejoin="round"/>
+  return `<g transform="translate(50 50) scale(${scale}) translate(-17 28) rotate(35)" mask="url(#barbs)">
+    <path fill="#fff" d="M-2-17C-19-34-14-62 8-81C20-58 20-30 2-17z"/>
+    <path d="M-17 0H0V-24" fill="none" stroke="#fff" stroke-width="7" stroke-linecap="round" stroke-linejoin="round"/>
   </g>`;
 }
 
@@ -26,10 +29,10 @@ function drawBackground(cornerRadius: number): string {
 }
 
 const ICONS = {
-  'icon.png': drawBackground(0) + drawQuill(1),
+  'icon.png': drawBackground(0) + drawQuill(0.95),
   // Android masks an adaptive icon to about 60% of its width. The monochrome icon is the same layer.
-  'adaptive-foreground.png': drawQuill(0.66),
-  'splash.png': drawBackground(50) + drawQuill(0.85),
+  'adaptive-foreground.png': drawQuill(0.62),
+  'splash.png': drawBackground(50) + drawQuill(0.8),
 };
 
 for (const [fileName, shapes] of Object.entries(ICONS)) {
