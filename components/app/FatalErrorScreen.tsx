@@ -1,5 +1,6 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Header } from '@/components/ui/Header';
@@ -16,10 +17,12 @@ export function FatalErrorScreen({
 }): ReactElement {
   useEffect(() => hideSplashScreen(), []);
   return (
-    <ThemeProvider>
-      <Screen header={<Header title="Fieldquill" />}>
-        <ErrorState error={error} onRetry={retry} />
-      </Screen>
-    </ThemeProvider>
+    <KeyboardProvider>
+      <ThemeProvider>
+        <Screen header={<Header title="Fieldquill" />}>
+          <ErrorState error={error} onRetry={retry} />
+        </Screen>
+      </ThemeProvider>
+    </KeyboardProvider>
   );
 }

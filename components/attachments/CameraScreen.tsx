@@ -69,7 +69,7 @@ export function CameraScreen({ photos, onPhotoTaken, onClose }: CameraScreenProp
             isLarge
             icon="camera"
             label="Take photo"
-            style={layoutStyles.fill}
+            isFlexible
             isDisabled={!isReady || mountError !== null}
             isBusy={takePhoto.isRunning}
             onPress={takePhoto.run}

@@ -11,7 +11,8 @@ import { useContentPadding } from '@/components/ui/ScreenScrollView';
 import { Text } from '@/components/ui/Text';
 import { TextBox } from '@/components/ui/TextBox';
 import { ZoomableView } from '@/components/ui/ZoomableView';
-import { SPACING } from '@/constants/layout';
+import { DOCUMENT_COLORS } from '@/constants/colors';
+import { RADIUS, SPACING } from '@/constants/layout';
 import type { Attachment } from '@/lib/domain/form/form';
 import { LIMITS } from '@/lib/domain/limits';
 
@@ -87,7 +88,7 @@ export function PhotoViewer({
             isDisabled={index === 0}
             onPress={() => setIndex(index - 1)}
           />
-          <Button label="Done" style={layoutStyles.fill} onPress={onClose} />
+          <Button label="Done" isFlexible onPress={onClose} />
           <IconButton
             isOutlined
             icon="chevron-forward"
@@ -105,17 +106,27 @@ export function PhotoViewer({
         ) : (
           <Text align="center">{photo.caption}</Text>
         )}
-        <ZoomableView>
-          <StoredImageView
-            filePath={photo.filePath}
-            label={photo.caption || title}
-            fit="contain"
-            style={layoutStyles.fill}
-          />
-        </ZoomableView>
+        <View style={styles.frame}>
+          <ZoomableView>
+            <StoredImageView
+              filePath={photo.filePath}
+              label={photo.caption || title}
+              fit="contain"
+              style={layoutStyles.fill}
+            />
+          </ZoomableView>
+        </View>
       </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ content: { flex: 1, gap: SPACING.md } });
+const styles = StyleSheet.create({
+  content: { flex: 1, gap: SPACING.md },
+  frame: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: RADIUS.card,
+    backgroundColor: DOCUMENT_COLORS.foreground,
+  },
+});

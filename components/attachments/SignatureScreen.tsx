@@ -1,19 +1,24 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useViews } from '@/components/app/contexts';
+import { useServices, useViews } from '@/components/app/contexts';
 import { useAction } from '@/components/app/useAction';
 import { Button } from '@/components/ui/Button';
+import { CenteredMessage } from '@/components/ui/CenteredMessage';
 import { ActionBar } from '@/components/ui/FloatingBar';
 import { Header } from '@/components/ui/Header';
-import { layoutStyles } from '@/components/ui/layoutStyles';
+import { IconBadge } from '@/components/ui/IconBadge';
 import { Screen } from '@/components/ui/Screen';
 import { useContentPadding } from '@/components/ui/ScreenScrollView';
 import { Text } from '@/components/ui/Text';
 import { useColors } from '@/components/ui/theme';
-import { DOCUMENT_COLORS } from '@/constants/colors';
-import { BORDER_WIDTH, RADIUS, SPACING } from '@/constants/layout';
+import { DOCUMENT_COLORS, LIGHT_COLORS } from '@/constants/colors';
+import { BORDER_WIDTH, RADIUS, SIZE, SPACING } from '@/constants/layout';
+import { formatInstant } from '@/lib/domain/dates';
 import type { SignaturePadHandle } from '@/lib/ports/views';
+
+// Less than a phone's width, so that a signature has the proportions of its box in the PDF.
+const PAD_HEIGHT = 250;
 
 type SignatureScreenProps = {
   title: string;
@@ -24,6 +29,7 @@ type SignatureScreenProps = {
 
 export function SignatureScreen({ title, onSubmit, onClose }: SignatureScreenProps): ReactElement {
   const { SignaturePad } = useViews();
+  const { getCurrentTime, locale } = useServices();
   const colors = useColors();
   const contentPadding = useContentPadding();
   const padRef = useRef<SignaturePadHandle>(null);
@@ -44,14 +50,14 @@ export function SignatureScreen({ title, onSubmit, onClose }: SignatureScreenPro
             variant="neutral"
             icon="refresh"
             label="Clear"
-            style={layoutStyles.fill}
+            isFlexible
             isDisabled={!hasStrokes}
             onPress={clearPad}
           />
           <Button
             icon="checkmark"
             label="Done"
-            style={layoutStyles.fill}
+            isFlexible
             isBusy={submit.isRunning}
             onPress={() => padRef.current?.submit()}
           />
@@ -59,9 +65,8 @@ export function SignatureScreen({ title, onSubmit, onClose }: SignatureScreenPro
       }
     >
       <View style={[styles.content, contentPadding]}>
-        <Text color="mutedText" align="center">
-          Sign above the line with your finger.
-        </Text>
+        <IconBadge icon="pencil" size={SIZE.largeButton} />
+        <CenteredMessage title="Sign here" message="Use your finger, above the line." />
         <View style={[styles.pad, { borderColor: colors.outline }]}>
           <SignaturePad
             ref={padRef}
@@ -69,7 +74,11 @@ export function SignatureScreen({ title, onSubmit, onClose }: SignatureScreenPro
             onStrokeStart={() => setHasStrokes(true)}
             onSubmit={submit.run}
           />
-          <View style={styles.baseline} />
+          <View style={styles.baseline}>
+            <Text variant="caption" align="right" style={styles.date}>
+              {formatInstant(getCurrentTime().toISOString(), 'date', locale)}
+            </Text>
+          </View>
         </View>
       </View>
     </Screen>
@@ -77,9 +86,11 @@ export function SignatureScreen({ title, onSubmit, onClose }: SignatureScreenPro
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, gap: SPACING.md },
+  content: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.lg },
   pad: {
-    flex: 1,
+    alignSelf: 'stretch',
+    flexShrink: 1,
+    height: PAD_HEIGHT,
     overflow: 'hidden',
     borderRadius: RADIUS.card,
     borderWidth: BORDER_WIDTH.card,
@@ -87,11 +98,13 @@ const styles = StyleSheet.create({
   },
   baseline: {
     position: 'absolute',
-    top: '62%',
+    top: '74%',
     left: SPACING.xl,
     right: SPACING.xl,
-    height: 2,
-    backgroundColor: DOCUMENT_COLORS.rule,
+    paddingTop: SPACING.xs,
+    borderTopWidth: 2,
+    borderColor: DOCUMENT_COLORS.rule,
     pointerEvents: 'none',
   },
+  date: { color: LIGHT_COLORS.mutedText },
 });

@@ -16,7 +16,6 @@ export function BackupRow(): ReactElement {
     : 'No backup yet';
   return (
     <ListRow
-      icon="archive-outline"
       title="Back up and restore"
       subtitle={status === 'ready' ? subtitle : undefined}
       trailingIcon="chevron-forward"

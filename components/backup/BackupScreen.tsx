@@ -11,7 +11,6 @@ import { ActionBar } from '@/components/ui/FloatingBar';
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { playHaptic } from '@/components/ui/haptics';
 import { Header } from '@/components/ui/Header';
-import { layoutStyles } from '@/components/ui/layoutStyles';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
@@ -86,7 +85,7 @@ function BackupOverview({
           <Button
             icon="archive-outline"
             label="Back up now"
-            style={layoutStyles.fill}
+            isFlexible
             isDisabled={recordCount === 0}
             isBusy={backUp.isRunning}
             onPress={backUp.run}

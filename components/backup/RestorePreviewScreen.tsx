@@ -7,7 +7,6 @@ import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
 import { ActionBar } from '@/components/ui/FloatingBar';
 import { Header } from '@/components/ui/Header';
-import { layoutStyles } from '@/components/ui/layoutStyles';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
@@ -51,11 +50,11 @@ export function RestorePreviewScreen({
       header={<Header title="Restore" onClose={onClose} />}
       footer={
         <ActionBar>
-          <Button label="Cancel" variant="neutral" style={layoutStyles.fill} onPress={onClose} />
+          <Button label="Cancel" variant="neutral" isFlexible onPress={onClose} />
           <Button
             label="Restore"
             icon="refresh-outline"
-            style={layoutStyles.fill}
+            isFlexible
             isDisabled={files.length === 0}
             isBusy={restore.isRunning}
             onPress={() => restore.run(preview)}

@@ -7,7 +7,6 @@ import { ActionBar } from '@/components/ui/FloatingBar';
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { Header } from '@/components/ui/Header';
 import type { IconName } from '@/components/ui/Icon';
-import { layoutStyles } from '@/components/ui/layoutStyles';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenList } from '@/components/ui/ScreenList';
@@ -84,7 +83,7 @@ export function RestoreResultScreen({ result, onClose }: RestoreResultScreenProp
       header={<Header title="Restore" onClose={onClose} />}
       footer={
         <ActionBar>
-          <Button label="Done" style={layoutStyles.fill} onPress={onClose} />
+          <Button label="Done" isFlexible onPress={onClose} />
         </ActionBar>
       }
     >

@@ -13,6 +13,7 @@ import { useInputBoxStyle } from '@/components/ui/TextBox';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SIZE, SPACING } from '@/constants/layout';
 import { formatWallClock, parseWallClock, toWallClock } from '@/lib/domain/dates';
+import { EMPTY_VALUE_TEXT } from '@/lib/domain/template/formatValue';
 
 import type { InputProps } from './inputProps';
 
@@ -32,7 +33,8 @@ export function DateTimeInput({
   const [pickerDate, setPickerDate] = useState<Date | null>(null);
   const { type, label } = field;
   const value = String(answer?.value ?? '');
-  const text = value ? formatWallClock(value, type, locale) : field.placeholder || PROMPTS[type];
+  const emptyText = isReadOnly ? EMPTY_VALUE_TEXT : field.placeholder || PROMPTS[type];
+  const text = value ? formatWallClock(value, type, locale) : emptyText;
 
   function openPicker(): void {
     Keyboard.dismiss();

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/components/app/contexts';
 import { Button } from '@/components/ui/Button';
@@ -24,7 +24,11 @@ export function NumberInput({
   const text =
     answer?.inputText ??
     (typeof answer?.value === 'number' ? formatNumberInput(answer.value, locale) : '');
-  const unit = field.unit ? <Text color="mutedText">{field.unit}</Text> : null;
+  const unit = field.unit ? (
+    <Text color="mutedText" style={styles.unit}>
+      {field.unit}
+    </Text>
+  ) : null;
   // The decimal keypad has no minus key.
   const hasSignButton = !isReadOnly && (field.min ?? -Infinity) < 0;
 
@@ -61,3 +65,5 @@ export function NumberInput({
     </View>
   );
 }
+
+const styles = StyleSheet.create({ unit: { maxWidth: '60%' } });

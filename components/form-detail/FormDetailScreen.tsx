@@ -53,14 +53,14 @@ function FormDetail({ form, pdfDocument, isStale }: FormWithPdf): ReactElement {
             variant="tonal"
             icon="document-text-outline"
             label="Make PDF"
-            style={layoutStyles.fill}
+            isFlexible
             isBusy={makePdf.isRunning}
             onPress={makePdf.run}
           />
           <Button
             icon="share-outline"
             label="Share PDF"
-            style={layoutStyles.fill}
+            isFlexible
             isBusy={sharePdf.isRunning}
             onPress={sharePdf.run}
           />

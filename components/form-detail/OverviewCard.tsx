@@ -1,11 +1,14 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FormStatusChips } from '@/components/form-common/FormStatusChips';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { SPACING } from '@/constants/layout';
 import { describePassRate } from '@/lib/domain/form/describeEvaluation';
 import { getEvaluation } from '@/lib/domain/form/evaluateForm';
 import type { Form } from '@/lib/domain/form/form';
@@ -22,41 +25,57 @@ export function OverviewCard({ form, pdfDocument, onOpenPdf }: OverviewCardProps
   const formNumber = formatFormNumber(form);
   const passRate = describePassRate(evaluation);
   return (
-    <Card style={styles.card}>
-      <View style={[layoutStyles.fill, layoutStyles.stack]}>
-        <View>
-          <Text role="heading" variant="heading">
-            {form.title}
-          </Text>
-          <Text variant="caption" color="mutedText">
-            {joinParts([
-              form.template.name,
-              formNumber && `No. ${formNumber}`,
-              form.isImported && 'Imported',
-            ])}
-          </Text>
+    <Card>
+      <View style={styles.summary}>
+        <View style={[layoutStyles.fill, layoutStyles.stack]}>
+          <View>
+            <Text role="heading" variant="heading">
+              {form.title}
+            </Text>
+            <Text variant="caption" color="mutedText">
+              {joinParts([
+                form.template.name,
+                formNumber && `No. ${formNumber}`,
+                form.isImported && 'Imported',
+              ])}
+            </Text>
+          </View>
+          <FormStatusChips
+            status={form.status}
+            missingCount={evaluation.missingFields.length}
+            flaggedCount={evaluation.flaggedFields.length}
+          />
+          <View>
+            {passRate && <Text variant="captionBold">{passRate}</Text>}
+            <Text variant="caption" color="mutedText">
+              {pdfDocument
+                ? joinParts([
+                    'PDF',
+                    formatCount(pdfDocument.pageCount, 'page'),
+                    pdfDocument.pageSize,
+                  ])
+                : 'No PDF yet'}
+            </Text>
+          </View>
         </View>
-        <FormStatusChips
-          status={form.status}
-          missingCount={evaluation.missingFields.length}
-          flaggedCount={evaluation.flaggedFields.length}
-        />
-        <View>
-          {passRate && <Text variant="captionBold">{passRate}</Text>}
-          <Text variant="caption" color="mutedText">
-            {pdfDocument
-              ? joinParts(['PDF', formatCount(pdfDocument.pageCount, 'page'), pdfDocument.pageSize])
-              : 'No PDF yet'}
-          </Text>
-        </View>
+        {pdfDocument && (
+          <Touchable aria-label="Open PDF" onPress={onOpenPdf}>
+            <PageMiniature form={form} />
+          </Touchable>
+        )}
       </View>
-      {pdfDocument && (
-        <Touchable aria-label="Open PDF" onPress={onOpenPdf}>
-          <PageMiniature form={form} />
-        </Touchable>
+      {form.status === 'draft' && (
+        <Button
+          variant="tonal"
+          icon="create-outline"
+          label="Continue filling in"
+          onPress={() => router.replace(`/form/${form.id}/fill`)}
+        />
       )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { flexDirection: 'row', alignItems: 'flex-start' } });
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.lg },
+});

@@ -4,7 +4,6 @@ import { useServices } from '@/components/app/contexts';
 import { Button } from '@/components/ui/Button';
 import { ActionBar } from '@/components/ui/FloatingBar';
 import { IconButton } from '@/components/ui/IconButton';
-import { layoutStyles } from '@/components/ui/layoutStyles';
 import { reopenForm } from '@/lib/domain/form/formLifecycle';
 
 import { useIsLocked, useSession } from './sessionContext';
@@ -51,7 +50,7 @@ export function FillActionBar({
           label="Edit"
           onPress={() => void session.updateForm((form) => reopenForm(context, form))}
         />
-        <Button label="Details" style={layoutStyles.fill} onPress={onOpenDetails} />
+        <Button label="Details" isFlexible onPress={onOpenDetails} />
       </ActionBar>
     );
   }
@@ -60,16 +59,11 @@ export function FillActionBar({
       {(hasPrevious || hasNext) && previousButton}
       {hasNext ? (
         <>
-          <Button
-            label="Next"
-            trailingIcon="chevron-down"
-            style={layoutStyles.fill}
-            onPress={() => moveBy(1)}
-          />
+          <Button label="Next" trailingIcon="chevron-down" isFlexible onPress={() => moveBy(1)} />
           <Button variant="tonal" label="Finish" onPress={onFinish} />
         </>
       ) : (
-        <Button label="Finish" icon="checkmark" style={layoutStyles.fill} onPress={onFinish} />
+        <Button label="Finish" icon="checkmark" isFlexible onPress={onFinish} />
       )}
     </ActionBar>
   );

@@ -1,6 +1,10 @@
 import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { useServices } from '@/components/app/contexts';
+import { goBack } from '@/components/app/navigation';
+import { useAction } from '@/components/app/useAction';
+import { deleteFormAfterConfirmation } from '@/components/form-common/deleteFormAfterConfirmation';
 import { RenameSheet } from '@/components/form-common/RenameSheet';
 import { MenuButton } from '@/components/ui/MenuButton';
 import { renameForm } from '@/lib/domain/form/formLifecycle';
@@ -12,6 +16,10 @@ export function FillMenu({ onOpenDetails }: { onOpenDetails: () => void }): Reac
   const session = useSession();
   const title = useFormSelector((form) => form.title);
   const [isRenaming, setIsRenaming] = useState(false);
+  const hasFailed = useStore(session.status, ({ failure }) => failure !== null);
+  const remove = useAction('deleteForm', async () => {
+    if (await deleteFormAfterConfirmation(context, session.getForm())) goBack();
+  });
   return (
     <>
       <MenuButton
@@ -20,6 +28,14 @@ export function FillMenu({ onOpenDetails }: { onOpenDetails: () => void }): Reac
         items={[
           { label: 'Details', icon: 'reader-outline', onPress: onOpenDetails },
           { label: 'Rename', icon: 'text-outline', onPress: () => setIsRenaming(true) },
+          {
+            label: 'Delete',
+            icon: 'trash-outline',
+            isDestructive: true,
+            // Leaving the screen retries a failed save, which needs the form to exist.
+            isDisabled: hasFailed,
+            onPress: remove.run,
+          },
         ]}
       />
       <RenameSheet

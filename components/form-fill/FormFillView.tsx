@@ -57,7 +57,7 @@ export function FormFillView({
       <BlockingFieldsSheet
         isVisible={isBlockingListVisible}
         evaluation={getEvaluation(session.getForm())}
-        onSelect={navigation.goTo}
+        onSelect={(field) => navigation.goTo({ ...field, focusKey: field.key })}
         onKeepAsDraft={onLeave}
         onClose={() => setIsBlockingListVisible(false)}
       />

@@ -6,7 +6,13 @@ import { getEvaluation } from '@/lib/domain/form/evaluateForm';
 import { useFormSelector } from './sessionContext';
 
 /** A section to show, and optionally a field in it to scroll to. */
-export type NavigationTarget = { sectionIndex: number; key?: string; rowId?: string | null };
+export type NavigationTarget = {
+  sectionIndex: number;
+  key?: string;
+  rowId?: string | null;
+  /** The field to answer next. It takes the focus if it is a text input. */
+  focusKey?: string;
+};
 
 export type SectionNavigation = {
   target: NavigationTarget;
@@ -31,10 +37,10 @@ export function useSectionNavigation(): SectionNavigation {
     visibleIndexes.findLastIndex((index) => index <= target.sectionIndex)
   );
 
-  const goTo = useCallback(({ sectionIndex, key, rowId }: NavigationTarget) => {
+  const goTo = useCallback(({ sectionIndex, key, rowId, focusKey }: NavigationTarget) => {
     // The native pager keeps the focus on a page that was left.
     Keyboard.dismiss();
-    setTarget({ sectionIndex, key, rowId });
+    setTarget({ sectionIndex, key, rowId, focusKey });
   }, []);
 
   function moveBy(offset: number): void {

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { QueryFallback } from '@/components/app/QueryFallback';
+import { useHiddenTabBar } from '@/components/app/useHiddenTabBar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
@@ -10,7 +11,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { BAR_OVERLAP, Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { TabBarSpacer } from '@/components/ui/TabBar';
-import { SPACING } from '@/constants/layout';
+import { useToastClearance } from '@/components/ui/ToastHost';
+import { SIZE, SPACING } from '@/constants/layout';
 import type { FormFilter } from '@/lib/database/formSummaryRepository';
 
 import { FormList } from './FormList';
@@ -39,6 +41,10 @@ export function FormListScreen(): ReactElement {
   const [filter, setFilter] = useState<FormFilter>({});
   const { query, forms, loadNextPage } = useFormPages(filter);
   const selection = useFormSelection();
+  const loadedFilter = query.data?.filter;
+  const isListShown = forms.length > 0 || Boolean(loadedFilter?.searchText || loadedFilter?.status);
+  useHiddenTabBar(isListShown && selection.ids !== null);
+  useToastClearance(isListShown ? SIZE.largeButton + SPACING.sm : 0);
 
   // The selection is cleared so that Delete never includes a form that the filter hides.
   function changeFilter(nextFilter: FormFilter): void {
@@ -46,8 +52,7 @@ export function FormListScreen(): ReactElement {
     if (selection.ids) selection.select([]);
   }
 
-  const loadedFilter = query.data?.filter;
-  if (forms.length === 0 && !loadedFilter?.searchText && !loadedFilter?.status) {
+  if (!isListShown) {
     return (
       <Screen header={<Header title="Forms" />} footer={<TabBarSpacer />}>
         {query.status === 'ready' ? <NoForms /> : <QueryFallback query={query} />}
@@ -69,8 +74,13 @@ export function FormListScreen(): ReactElement {
       }
     />
   );
+  const footer = selection.ids ? (
+    <SelectionActions selectedIds={selection.ids} onDeleted={selection.exit} />
+  ) : (
+    <TabBarSpacer />
+  );
   return (
-    <Screen header={header} footer={<TabBarSpacer />}>
+    <Screen header={header} footer={footer}>
       <FormList
         forms={forms}
         filter={filter}
@@ -78,11 +88,7 @@ export function FormListScreen(): ReactElement {
         onFilterChange={changeFilter}
         onEndReached={loadNextPage}
       />
-      {selection.ids ? (
-        <View style={styles.selectionActions}>
-          <SelectionActions selectedIds={selection.ids} onDeleted={selection.exit} />
-        </View>
-      ) : (
+      {!selection.ids && (
         <Button
           isLarge
           icon="add"
@@ -97,5 +103,4 @@ export function FormListScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   newFormButton: { position: 'absolute', right: SPACING.lg, bottom: BAR_OVERLAP + SPACING.md },
-  selectionActions: { position: 'absolute', left: 0, right: 0, bottom: BAR_OVERLAP + SPACING.sm },
 });

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useServices } from '@/components/app/contexts';
 import { useAction } from '@/components/app/useAction';
@@ -7,10 +6,8 @@ import { prepareExportFile, type ExportFormat } from '@/components/export/prepar
 import { useShareAction } from '@/components/sharing/useShareAction';
 import { Button } from '@/components/ui/Button';
 import { confirmDeletion } from '@/components/ui/confirmDeletion';
-import { FloatingBar } from '@/components/ui/FloatingBar';
+import { ActionBar } from '@/components/ui/FloatingBar';
 import { IconButton } from '@/components/ui/IconButton';
-import { layoutStyles } from '@/components/ui/layoutStyles';
-import { RADIUS, SPACING } from '@/constants/layout';
 import { listFormIds } from '@/lib/database/formSummaryRepository';
 import { formatCount } from '@/lib/domain/text';
 import { deleteForms } from '@/lib/services/forms';
@@ -44,9 +41,9 @@ export function SelectionActions({ selectedIds, onDeleted }: SelectionActionsPro
   });
 
   const isDisabled = selectedIds.size === 0 || share.isRunning || remove.isRunning;
-  const buttonProps = { icon: 'share-outline', style: layoutStyles.fill, isDisabled } as const;
+  const buttonProps = { icon: 'share-outline', isFlexible: true, isDisabled } as const;
   return (
-    <FloatingBar style={[layoutStyles.row, styles.bar]}>
+    <ActionBar>
       <IconButton
         isOutlined
         icon="trash-outline"
@@ -68,10 +65,6 @@ export function SelectionActions({ selectedIds, onDeleted }: SelectionActionsPro
         accessibilityLabel="Share as one PDF"
         onPress={() => share.run('pdf')}
       />
-    </FloatingBar>
+    </ActionBar>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { padding: SPACING.sm, borderRadius: RADIUS.bar + SPACING.sm },
-});

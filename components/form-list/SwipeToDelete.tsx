@@ -38,7 +38,9 @@ export function SwipeToDelete({ isEnabled, onDelete, children }: SwipeToDeletePr
         </View>
       )}
     >
-      <View style={isSwiping && styles.swiping}>{children}</View>
+      <View collapsable={false} style={isSwiping && styles.swiping}>
+        {children}
+      </View>
     </Swipeable>
   );
 }

@@ -13,7 +13,6 @@ import { ActionBar } from '@/components/ui/FloatingBar';
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { playHaptic } from '@/components/ui/haptics';
 import { Header } from '@/components/ui/Header';
-import { layoutStyles } from '@/components/ui/layoutStyles';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenList } from '@/components/ui/ScreenList';
@@ -62,14 +61,14 @@ export function ImportPreviewScreen({ preview }: { preview: ImportPreview }): Re
           <Button
             label="Cancel"
             variant="neutral"
-            style={layoutStyles.fill}
+            isFlexible
             isDisabled={importFile.isRunning}
             onPress={goBack}
           />
           <Button
             label="Import"
             icon="download-outline"
-            style={layoutStyles.fill}
+            isFlexible
             isBusy={importFile.isRunning}
             onPress={importFile.run}
           />

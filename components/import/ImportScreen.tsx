@@ -3,12 +3,10 @@ import { useCallback, useEffect, type ReactElement } from 'react';
 import { useServices } from '@/components/app/contexts';
 import { goBack } from '@/components/app/navigation';
 import { useInitialQuery } from '@/components/app/useQuery';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
 import { Header } from '@/components/ui/Header';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
-import { getErrorMessage } from '@/lib/domain/errorMessages';
 import type { ServiceContext } from '@/lib/services/context';
 import { recordError } from '@/lib/services/diagnostics';
 import { readIncomingFile } from '@/lib/services/externalFiles';
@@ -16,21 +14,6 @@ import { previewImport } from '@/lib/services/importFile';
 import { removeIncomingFile } from '@/store/incomingFileStore';
 
 import { ImportPreviewScreen } from './ImportPreviewScreen';
-
-function ImportError({ error }: { error: unknown }): ReactElement {
-  const { title, advice } = getErrorMessage(error);
-  return (
-    <ScreenScrollView>
-      <EmptyState
-        icon="alert-circle-outline"
-        tone="error"
-        title={title}
-        message={advice}
-        action={{ label: 'Close', onPress: goBack }}
-      />
-    </ScreenScrollView>
-  );
-}
 
 function releaseFile(context: ServiceContext, uri: string): void {
   removeIncomingFile(uri);
@@ -53,7 +36,7 @@ export function ImportScreen({ uri }: { uri: string }): ReactElement {
   return (
     <Screen header={<Header title="Import" onBack={goBack} />}>
       {query.status === 'error' ? (
-        <ImportError error={query.error} />
+        <ErrorState error={query.error} onClose={goBack} />
       ) : (
         <LoadingState message="Reading the file…" />
       )}

@@ -11,7 +11,6 @@ import { CardSegment } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ActionBar } from '@/components/ui/FloatingBar';
 import { Header } from '@/components/ui/Header';
-import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenList } from '@/components/ui/ScreenList';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
@@ -66,7 +65,7 @@ export function ErrorLogScreen(): ReactElement {
           <Button
             icon="share-outline"
             label="Send log"
-            style={layoutStyles.fill}
+            isFlexible
             isBusy={send.isRunning}
             onPress={send.run}
           />

@@ -27,6 +27,8 @@ export type ButtonProps = {
   icon?: IconName;
   trailingIcon?: IconName;
   isLarge?: boolean;
+  /** Shares the free width of a row. Less padding keeps a large font's label on one line. */
+  isFlexible?: boolean;
   isDisabled?: boolean;
   /** Shows a spinner in place of the icon and ignores presses. */
   isBusy?: boolean;
@@ -42,6 +44,7 @@ export function Button({
   icon,
   trailingIcon,
   isLarge,
+  isFlexible,
   isDisabled,
   isBusy,
   accessibilityLabel = label,
@@ -54,6 +57,7 @@ export function Button({
       style={[
         styles.container,
         variant === 'primary' && styles.shadow,
+        isFlexible && styles.flexibleContainer,
         isDisabled && styles.disabled,
         style,
       ]}
@@ -66,6 +70,7 @@ export function Button({
         style={[
           styles.button,
           isLarge && styles.large,
+          isFlexible && styles.flexible,
           { backgroundColor: colors[background], borderColor: colors[border] },
         ]}
       >
@@ -91,6 +96,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   container: { borderRadius: RADIUS.pill },
+  flexibleContainer: { flexGrow: 1, flexShrink: 1 },
   shadow: { boxShadow: SHADOW.primaryButton },
   disabled: { opacity: DISABLED_OPACITY },
   button: {
@@ -98,6 +104,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
+    minWidth: SIZE.touchTarget,
     minHeight: SIZE.touchTarget,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
@@ -105,4 +112,5 @@ const styles = StyleSheet.create({
     borderWidth: BORDER_WIDTH.control,
   },
   large: { minHeight: SIZE.largeButton, paddingHorizontal: SPACING.xl },
+  flexible: { paddingHorizontal: 6 },
 });

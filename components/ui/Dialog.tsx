@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog as PaperDialog } from 'react-native-paper';
 
 import { BORDER_WIDTH, RADIUS, SPACING } from '@/constants/layout';
@@ -28,6 +28,9 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement {
   const colors = useColors();
+  const { width, height } = useWindowDimensions();
+  // On iOS, Paper splits these between two views, so a percentage would refer to the dialog itself.
+  const size = { width: Math.min(width * 0.88, 400), maxHeight: height * 0.8 };
   useAnnouncement(title);
   return (
     <Overlay label={title} onClose={onClose}>
@@ -36,7 +39,7 @@ export function Dialog({
         dismissable={!isBackdropDisabled}
         dismissableBackButton
         onDismiss={onClose}
-        style={[styles.dialog, { backgroundColor: colors.bar, borderColor: colors.outline }]}
+        style={[styles.dialog, size, { backgroundColor: colors.bar, borderColor: colors.outline }]}
       >
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <View style={layoutStyles.stack}>
@@ -55,9 +58,6 @@ export function Dialog({
 const styles = StyleSheet.create({
   dialog: {
     alignSelf: 'center',
-    width: '88%',
-    maxWidth: 400,
-    maxHeight: '90%',
     borderRadius: RADIUS.bar,
     borderWidth: BORDER_WIDTH.card,
   },

@@ -5,13 +5,11 @@ import type { Tone } from '@/constants/colors';
 import { BORDER_WIDTH, RADIUS, SPACING } from '@/constants/layout';
 
 import { Button, type ButtonProps } from './Button';
+import { CenteredMessage } from './CenteredMessage';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Illustration } from './Illustration';
-import { layoutStyles } from './layoutStyles';
-import { Text } from './Text';
 import { useColors } from './theme';
-import { useAnnouncement } from './useAnnouncement';
 
 type EmptyStateProps = {
   title: string;
@@ -25,20 +23,12 @@ type EmptyStateProps = {
 
 export function EmptyState({ title, message, icon, tone, action }: EmptyStateProps): ReactElement {
   const colors = useColors();
-  useAnnouncement(title);
   return (
     <View style={styles.container}>
       <View style={[styles.frame, { borderColor: colors.outline }]}>
         {icon ? <IconBadge icon={icon} tone={tone} size={72} /> : <Illustration />}
-        <View style={layoutStyles.stack}>
-          <Text role="heading" variant="heading" align="center">
-            {title}
-          </Text>
-          <Text color="mutedText" align="center">
-            {message}
-          </Text>
-        </View>
-        {action && <Button {...action} />}
+        <CenteredMessage title={title} message={message} />
+        {action && <Button {...action} style={styles.action} />}
       </View>
     </View>
   );
@@ -46,6 +36,7 @@ export function EmptyState({ title, message, icon, tone, action }: EmptyStatePro
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center' },
+  action: { minWidth: 140 },
   frame: {
     alignItems: 'center',
     gap: SPACING.lg,

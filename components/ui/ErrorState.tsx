@@ -5,14 +5,10 @@ import { getErrorMessage } from '@/lib/domain/errorMessages';
 import { EmptyState } from './EmptyState';
 import { ScreenScrollView } from './ScreenScrollView';
 
-/** The content of a Screen whose data could not be loaded. */
-export function ErrorState({
-  error,
-  onRetry,
-}: {
-  error: unknown;
-  onRetry: () => void;
-}): ReactElement {
+type ErrorStateProps = { error: unknown } & ({ onRetry: () => void } | { onClose: () => void });
+
+/** The content of a Screen whose data could not be loaded. Pass `onClose` if a retry cannot help. */
+export function ErrorState({ error, ...handlers }: ErrorStateProps): ReactElement {
   const { title, advice } = getErrorMessage(error);
   return (
     <ScreenScrollView>
@@ -21,7 +17,11 @@ export function ErrorState({
         tone="error"
         title={title}
         message={advice}
-        action={{ label: 'Try again', icon: 'refresh', onPress: onRetry }}
+        action={
+          'onRetry' in handlers
+            ? { label: 'Try again', icon: 'refresh', onPress: handlers.onRetry }
+            : { label: 'Close', onPress: handlers.onClose }
+        }
       />
     </ScreenScrollView>
   );

@@ -67,6 +67,8 @@ export function Overlay({ label, isActive = true, onClose, children }: OverlayPr
         role="dialog"
         aria-label={label}
         aria-hidden={!isOnTop}
+        // Without it, each change of aria-hidden re-parents the native children, which blurs an input.
+        collapsable={false}
         onAccessibilityEscape={onClose}
         style={[
           StyleSheet.absoluteFill,

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { SPACING } from '@/constants/layout';
 import { useProgressStore } from '@/store/progressStore';
 
 import { Button } from './Button';
@@ -15,10 +17,12 @@ export function ProgressDialog(): ReactElement | null {
   return (
     <Dialog title={title} isBackdropDisabled onClose={cancel}>
       <ProgressBar label={title} doneCount={doneCount} totalCount={totalCount} />
-      <Text variant="caption" color="mutedText">
+      <Text variant="caption" color="mutedText" style={styles.count}>
         {doneCount} of {totalCount}
       </Text>
       <Button variant="neutral" label="Cancel" onPress={cancel} />
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({ count: { marginBottom: SPACING.sm } });

@@ -32,6 +32,8 @@ export function KeyboardScrollView(
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
+      // Lets a hardware keyboard scroll content that has no control.
+      tabIndex={0}
       {...props}
     />
   );

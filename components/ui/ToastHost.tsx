@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
+import { create } from 'zustand';
 
 import { RADIUS, SIZE, SPACING } from '@/constants/layout';
 import { TEXT_STYLES } from '@/constants/typography';
@@ -13,10 +15,22 @@ import { layoutStyles } from './layoutStyles';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
+const useClearanceStore = create(() => ({ height: 0 }));
+
+/** Raises toasts by `height` while the calling screen, which has a floating button, has the focus. */
+export function useToastClearance(height: number): void {
+  useFocusEffect(
+    useCallback(() => {
+      useClearanceStore.setState({ height });
+      return () => useClearanceStore.setState({ height: 0 });
+    }, [height])
+  );
+}
+
 /** Renders the toast that `showToast` opened, above the bottom bar or the keyboard. */
 export function ToastHost(): ReactElement | null {
   const { toast, shownCount } = useToastStore();
-  const bottom = useBottomBarOffset() + SIZE.tabBar + SPACING.sm;
+  const bottom = useBottomBarOffset() + SIZE.tabBar + SPACING.sm + useClearanceStore().height;
   useAnnouncement(toast?.message);
   if (!toast) return null;
 

@@ -1,12 +1,13 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/components/app/contexts';
 import { CardSegment } from '@/components/ui/Card';
 import { InlineMessage } from '@/components/ui/InlineMessage';
 import { Labeled } from '@/components/ui/Labeled';
 import { Text } from '@/components/ui/Text';
-import { SPACING } from '@/constants/layout';
+import { useColors } from '@/components/ui/theme';
+import { RADIUS, SPACING } from '@/constants/layout';
 import { describeFlag } from '@/lib/domain/form/describeEvaluation';
 import type { EvaluatedField } from '@/lib/domain/form/evaluation';
 import { isFieldRequired, isTemporalField } from '@/lib/domain/template/field';
@@ -15,10 +16,18 @@ import { FieldControl } from './FieldControl';
 import { useEvaluatedField, useFieldError } from './useFieldState';
 import type { FocusChain } from './useFocusChain';
 
+const FLAG_APPEARANCES = {
+  outsideExpectedRange: { tone: 'warning', icon: 'flag' },
+  // Every calculation is incomplete while the user is still entering its operands.
+  incompleteCalculation: { tone: 'neutral', icon: 'information-circle-outline' },
+} as const;
+
 type FieldItemProps = {
   fieldKey: string;
   isFirst: boolean;
   isLast: boolean;
+  /** Whether the user was just brought to this field. */
+  isTarget: boolean;
   focusChain: FocusChain;
 };
 
@@ -44,10 +53,17 @@ function LabeledField({
         <InlineMessage tone="warning" icon="copy-outline" message="From last form" />
       )}
       {flag !== null && flag !== 'fail' && (
-        <InlineMessage tone="warning" icon="flag" message={describeFlag(item, locale)} />
+        <InlineMessage {...FLAG_APPEARANCES[flag]} message={describeFlag(item, locale)} />
       )}
     </Labeled>
   );
+}
+
+/** Sets the target apart from the other fields with an error, until it is corrected. */
+function TargetHighlight({ item }: { item: EvaluatedField }): ReactElement | null {
+  const colors = useColors();
+  if (useFieldError(item) === undefined) return null;
+  return <View style={[styles.highlight, { backgroundColor: colors.errorContainer }]} />;
 }
 
 /** Subscribes to its own field, so a keystroke renders one FieldItem. */
@@ -55,6 +71,7 @@ export const FieldItem = memo(function FieldItem({
   fieldKey,
   isFirst,
   isLast,
+  isTarget,
   focusChain,
 }: FieldItemProps): ReactElement | null {
   const item = useEvaluatedField(fieldKey);
@@ -79,14 +96,19 @@ export const FieldItem = memo(function FieldItem({
           ) : null}
         </>
       ) : (
-        <LabeledField item={item} focusChain={focusChain} />
+        <View>
+          {isTarget && <TargetHighlight item={item} />}
+          <LabeledField item={item} focusChain={focusChain} />
+        </View>
       )}
     </CardSegment>
   );
 });
 
 const styles = StyleSheet.create({
-  segment: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  // iOS re-parents the children of a clipping view when its shadow changes, which blurs an input.
+  segment: { overflow: 'visible', paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   first: { paddingTop: SPACING.lg },
+  highlight: { position: 'absolute', inset: 1 - SPACING.sm, borderRadius: RADIUS.input },
   last: { paddingBottom: SPACING.lg },
 });

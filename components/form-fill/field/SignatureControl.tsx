@@ -71,7 +71,7 @@ export function SignatureControl({
               variant="tonal"
               label="Sign again"
               accessibilityLabel={`${label}: Sign again`}
-              style={layoutStyles.fill}
+              isFlexible
               onPress={openPad}
             />
             <IconButton

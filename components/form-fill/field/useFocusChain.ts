@@ -9,6 +9,8 @@ import type { NavigationTarget } from '../useSectionNavigation';
 
 export type FocusChain = {
   registerInput: (key: string, input: TextInput | null) => void;
+  /** Does nothing if the field has no text input, or the user has already focused one. */
+  focusField: (key: string) => void;
   /** Focuses the field after `key` if it is a text input on this page, and otherwise scrolls to it. */
   moveToNextField: (key: string) => void;
 };
@@ -19,6 +21,10 @@ export function useFocusChain(goTo: (target: NavigationTarget) => void): FocusCh
     const inputs = new Map<string, TextInput | null>();
     return {
       registerInput: (key, input) => void inputs.set(key, input),
+      focusField(key) {
+        const hasFocus = Array.from(inputs.values()).some((input) => input?.isFocused());
+        if (!hasFocus) inputs.get(key)?.focus();
+      },
       moveToNextField(key) {
         const fields = getEvaluation(session.getForm()).fields.filter(({ field }) =>
           isInputField(field)

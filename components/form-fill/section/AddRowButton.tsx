@@ -7,15 +7,18 @@ import { Button } from '@/components/ui/Button';
 import { SPACING } from '@/constants/layout';
 import type { Form } from '@/lib/domain/form/form';
 import { addRow } from '@/lib/domain/form/rows';
+import { isInputField } from '@/lib/domain/template/field';
 import type { Section } from '@/lib/domain/template/template';
 
 import { runWithinAttachmentLimit } from '../attachmentLimit';
 import { useIsLocked, useSession } from '../sessionContext';
+import { findEvaluatedSection } from './pageItems';
 
 type AddRowButtonProps = {
   section: Section;
   lastForm: Form | null;
-  onAdded: (rowId: string | null) => void;
+  /** `focusKey` is the key of the row's first unanswered field. */
+  onAdded: (rowId: string | null, focusKey?: string) => void;
 };
 
 export function AddRowButton({
@@ -28,9 +31,12 @@ export function AddRowButton({
   const isLocked = useIsLocked();
   const add = useAction('addRow', () =>
     runWithinAttachmentLimit(session, () => {
-      const content = addRow(context, session.getForm(), section, lastForm);
-      void session.setContent(content);
-      onAdded(content.rows.at(-1)?.id ?? null);
+      void session.setContent(addRow(context, session.getForm(), section, lastForm));
+      const row = findEvaluatedSection(session.getForm(), section)?.rows.at(-1);
+      const emptyField = row?.fields.find(
+        ({ field, isAnswered }) => isInputField(field) && !isAnswered
+      );
+      onAdded(row?.id ?? null, emptyField?.key);
     })
   );
   return isLocked ? null : (

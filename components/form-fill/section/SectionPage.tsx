@@ -49,13 +49,17 @@ export function SectionPage({
   const items = useMemo(() => buildPageItems(rows, expandedRowId), [rows, expandedRowId]);
 
   const [isLoaded, setIsLoaded] = useState(false);
-  const scrollToItem = useEffectEvent((key: string) => {
+  const scrollToItem = useEffectEvent(async (key: string) => {
     const index = items.findIndex((item) => item.key === key);
     if (index >= 0)
-      void listRef.current?.scrollToIndex({ index, viewOffset: -BAR_OVERLAP - SPACING.xxxl });
+      await listRef.current?.scrollToIndex({ index, viewOffset: -BAR_OVERLAP - SPACING.xxxl });
+  });
+  const focusTarget = useEffectEvent(() => {
+    if (target?.focusKey) focusChain.focusField(target.focusKey);
   });
   useEffect(() => {
-    if (isLoaded && target?.key) scrollToItem(target.key);
+    // The list mounts a distant input only once it has scrolled there.
+    if (isLoaded && target?.key) void scrollToItem(target.key).then(() => focusTarget());
   }, [isLoaded, target]);
 
   const [viewportHeight, setViewportHeight] = useState(0);
@@ -65,8 +69,8 @@ export function SectionPage({
     [contentHeight, viewportHeight, onScrollableChange]
   );
 
-  const expandRow = (rowId: string | null): void =>
-    goTo({ sectionIndex, rowId, key: rowId ?? undefined });
+  const expandRow = (rowId: string | null, focusKey?: string): void =>
+    goTo({ sectionIndex, rowId, key: rowId ?? undefined, focusKey });
 
   // The keys prevent FlashList from recycling an input, with its focus and state, for another field.
   function renderItem({ item }: { item: PageItem }): ReactElement {
@@ -76,6 +80,7 @@ export function SectionPage({
         fieldKey={item.key}
         isFirst={item.isFirst}
         isLast={item.isLast}
+        isTarget={item.key === target?.key}
         focusChain={focusChain}
       />
     ) : (
