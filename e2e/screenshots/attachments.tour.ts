@@ -1,0 +1,32 @@
+import { test } from './support/fixtures';
+
+test('photos and signatures', async ({ app, captureScreen }) => {
+  await app.startForm('Vehicle inspection');
+  await app.getDeviceControl('Camera denied').check();
+  await app.pressButton('Photos: Camera');
+  await app.getControl('Open Settings').scrollIntoViewIfNeeded();
+  await captureScreen('photo-camera-denied', 'Camera access is off');
+  await app.getDeviceControl('Camera denied').uncheck();
+
+  await app.pressButton('Photos: Camera');
+  await app.pressButton('Take photo');
+  await captureScreen('photo-camera', '1 photo');
+  await app.pressButton('Done');
+  await app.getDeviceControl('Scanner unavailable').check();
+  await app.pressButton('Photos: Scan');
+  await captureScreen('photo-scanner-dialog', "The scanner isn't ready");
+  await app.pressButton('Take photo and crop');
+  await app.pressButton('Photos: photo 2');
+  await captureScreen('photo-viewer', 'Photo 2 of 2');
+  await app.pressButton('Done');
+
+  await app.pressButton(/^Section 1 of/);
+  await app.pressButton(/^Sign-off/);
+  await app.pressButton('Driver’s signature: Tap to sign');
+  await captureScreen('signature-empty', 'Clear');
+  await app.drawSignature();
+  await captureScreen('signature-drawn', 'Clear');
+  await app.pressButton('Done');
+  await app.getInput('Driver’s name').fill('Test driver');
+  await captureScreen('signature-changed-after-signing', 'Sign again');
+});
