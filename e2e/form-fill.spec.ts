@@ -92,3 +92,21 @@ test('the missing list scrolls to a field at the end of a long section', async (
     ratio: 1,
   });
 });
+
+test('the missing list focuses the input that is chosen', async ({ app }) => {
+  await app.startForm('Work order');
+  await app.pressButton('Finish');
+
+  await app.pressButton(/^Tax rate/);
+
+  await expect(app.getInput('Tax rate')).toBeFocused();
+});
+
+test('a new row focuses its first empty input', async ({ app }) => {
+  await app.startForm('Work order');
+  await app.pressButton('Next');
+
+  await app.pressButton('Add row');
+
+  await expect(app.getInput('Item')).toBeFocused();
+});

@@ -95,3 +95,30 @@ it('renames a form from Form detail', async () => {
 
   expect(await screen.findByText('Plant room')).toBeOnTheScreen();
 });
+
+it('deletes a draft from Form fill', async () => {
+  renderApp(context, `/form/${draft.id}/fill`);
+
+  for (const name of ['More actions', 'Delete', 'Delete']) await pressControl(name);
+
+  expect(await screen.findByText('Harbor Café')).toBeOnTheScreen();
+  expect(screen.queryByText('Boiler')).toBeNull();
+});
+
+it('continues a draft from Form detail', async () => {
+  renderApp(context, `/form/${draft.id}`);
+
+  await pressControl('Continue filling in');
+
+  expect(await screen.findByLabelText('Field')).toHaveProp('readOnly', false);
+});
+
+it('hides the tab bar only while forms are being selected', async () => {
+  renderApp(context);
+
+  await pressControl('Select forms');
+  expect(screen.queryByRole('tab', { name: 'Settings' })).toBeNull();
+
+  await pressControl('Close');
+  expect(screen.getByRole('tab', { name: 'Settings' })).toBeOnTheScreen();
+});
