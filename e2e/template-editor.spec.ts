@@ -1,5 +1,6 @@
 import { EditorPage } from './support/EditorPage';
 import { expect, test } from './support/fixtures';
+import { waitForStableLayout } from './support/screenChecks';
 
 let editor: EditorPage;
 
@@ -20,6 +21,18 @@ test('a drag moves a field between sections, and a section with its fields', asy
   await expect
     .poll(() => editor.listRowNames())
     .toEqual(['Office', 'Alarm', 'Gate', 'Yard', 'Fence']);
+});
+
+test('the first drag in a scrolled list ends on the row under the pointer', async ({ app }) => {
+  await editor.addList(Array.from({ length: 30 }, (_, index) => `Check ${index + 1}`));
+  await app.getText('Check 14').evaluate((row) => row.scrollIntoView({ block: 'center' }));
+  await waitForStableLayout(app.page);
+
+  await editor.dragRow('Check 13', 'Check 14');
+
+  await expect
+    .poll(async () => (await editor.listRowNames()).join())
+    .toContain('Check 12,Check 14,Check 13,Check 15');
 });
 
 test('leaving with unsaved changes asks, and keeps them only on Save', async ({ app }) => {

@@ -24,3 +24,8 @@ export function showDialog<const Value>(content: DialogContent<Value>): Promise<
     useDialogStore.setState({ dialog: { ...content, close } });
   });
 }
+
+/** Resolves when the user has dismissed the notice. */
+export async function showNotice(title: string, message: string): Promise<void> {
+  await showDialog({ title, message, choices: [], cancelLabel: 'OK' });
+}

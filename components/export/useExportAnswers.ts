@@ -3,7 +3,7 @@ import { useAction, type Action } from '@/components/app/useAction';
 import { useShareAction } from '@/components/sharing/useShareAction';
 import { listFormIds } from '@/lib/database/formSummaryRepository';
 import type { Template } from '@/lib/domain/template/template';
-import { showDialog } from '@/store/dialogStore';
+import { showNotice } from '@/store/dialogStore';
 
 import { prepareExportFile } from './prepareExportFile';
 
@@ -20,13 +20,7 @@ export function useExportAnswers(): Action<[template: TemplateReference]> {
       listFormIds(connection, { templateId: id })
     );
     if (formIds.length > 0) share.run(name, formIds);
-    else
-      await showDialog({
-        title: 'No answers to export yet',
-        message: 'Fill in a form from this template first.',
-        choices: [],
-        cancelLabel: 'OK',
-      });
+    else await showNotice('No answers to export yet', 'Fill in a form from this template first.');
   });
   return { run: start.run, isRunning: start.isRunning || share.isRunning };
 }

@@ -2,7 +2,7 @@ import { ERROR_MESSAGES } from '@/lib/domain/errorMessages';
 import { getErrorCode } from '@/lib/domain/errors';
 import { listHiddenAttachments, removeAttachments } from '@/lib/domain/form/attachments';
 import { formatCount } from '@/lib/domain/text';
-import { showDialog } from '@/store/dialogStore';
+import { showDialog, showNotice } from '@/store/dialogStore';
 import type { FormSession } from '@/store/formSession';
 
 /** Explains the limit, and offers to remove the attachments of hidden fields, which count toward it. */
@@ -10,7 +10,7 @@ export async function showAttachmentLimit(session: FormSession): Promise<void> {
   const { title, advice } = ERROR_MESSAGES.attachmentLimit;
   const hiddenIds = listHiddenAttachments(session.getForm()).map(({ id }) => id);
   if (hiddenIds.length === 0) {
-    await showDialog({ title, message: advice, choices: [], cancelLabel: 'OK' });
+    await showNotice(title, advice);
     return;
   }
   const hiddenText = formatCount(hiddenIds.length, 'hidden image');

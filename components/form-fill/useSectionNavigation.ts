@@ -19,7 +19,7 @@ export type SectionNavigation = {
   /** The template indexes of the sections that no condition hides. */
   visibleIndexes: number[];
   /** The index in `visibleIndexes` of the current section. */
-  position: number;
+  visibleSectionIndex: number;
   hasPrevious: boolean;
   hasNext: boolean;
   goTo: (target: NavigationTarget) => void;
@@ -32,7 +32,7 @@ export function useSectionNavigation(): SectionNavigation {
   );
   const [target, setTarget] = useState<NavigationTarget>({ sectionIndex: 0 });
   // If the target section is hidden, the nearest visible section before it is current.
-  const position = Math.max(
+  const visibleSectionIndex = Math.max(
     0,
     visibleIndexes.findLastIndex((index) => index <= target.sectionIndex)
   );
@@ -44,16 +44,16 @@ export function useSectionNavigation(): SectionNavigation {
   }, []);
 
   function moveBy(offset: number): void {
-    const sectionIndex = visibleIndexes[position + offset];
+    const sectionIndex = visibleIndexes[visibleSectionIndex + offset];
     if (sectionIndex !== undefined) goTo({ sectionIndex });
   }
 
   return {
     target,
     visibleIndexes,
-    position,
-    hasPrevious: position > 0,
-    hasNext: position < visibleIndexes.length - 1,
+    visibleSectionIndex,
+    hasPrevious: visibleSectionIndex > 0,
+    hasNext: visibleSectionIndex < visibleIndexes.length - 1,
     goTo,
     moveBy,
   };

@@ -18,11 +18,18 @@ type FormCardProps = {
   form: FormSummary;
   /** Undefined outside selection mode. */
   isSelected: boolean | undefined;
+  isDisabled: boolean;
   onPress: () => void;
   onLongPress: () => void;
 };
 
-export function FormCard({ form, isSelected, onPress, onLongPress }: FormCardProps): ReactElement {
+export function FormCard({
+  form,
+  isSelected,
+  isDisabled,
+  onPress,
+  onLongPress,
+}: FormCardProps): ReactElement {
   const { locale, getCurrentTime } = useServices();
   const colors = useColors();
   return (
@@ -30,6 +37,7 @@ export function FormCard({ form, isSelected, onPress, onLongPress }: FormCardPro
       <Touchable
         role={isSelected === undefined ? 'button' : 'checkbox'}
         aria-checked={isSelected}
+        disabled={isDisabled}
         onPress={onPress}
         onLongPress={onLongPress}
         style={styles.content}

@@ -42,12 +42,15 @@ export function FormList({
     return (
       <View style={styles.item}>
         <SwipeToDelete isEnabled={!selection.ids} onDelete={() => remove.run(form)}>
-          <FormCard
-            form={form}
-            isSelected={selection.ids?.has(form.id)}
-            onPress={selection.ids ? toggleForm : openForm}
-            onLongPress={toggleForm}
-          />
+          {(isSwiping) => (
+            <FormCard
+              form={form}
+              isSelected={selection.ids?.has(form.id)}
+              isDisabled={isSwiping}
+              onPress={selection.ids ? toggleForm : openForm}
+              onLongPress={toggleForm}
+            />
+          )}
         </SwipeToDelete>
       </View>
     );

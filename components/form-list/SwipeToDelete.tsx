@@ -8,7 +8,12 @@ import { Text } from '@/components/ui/Text';
 import { useColors } from '@/components/ui/theme';
 import { RADIUS, SPACING } from '@/constants/layout';
 
-type SwipeToDeleteProps = { isEnabled: boolean; onDelete: () => void; children: ReactNode };
+type SwipeToDeleteProps = {
+  isEnabled: boolean;
+  onDelete: () => void;
+  /** The row disables itself while `isSwiping`, so that the end of a swipe does not press it. */
+  children: (isSwiping: boolean) => ReactNode;
+};
 
 /** Calls `onDelete` after a swipe to the left and closes again, so a recycled row is never open. */
 export function SwipeToDelete({ isEnabled, onDelete, children }: SwipeToDeleteProps): ReactElement {
@@ -38,17 +43,13 @@ export function SwipeToDelete({ isEnabled, onDelete, children }: SwipeToDeletePr
         </View>
       )}
     >
-      <View collapsable={false} style={isSwiping && styles.swiping}>
-        {children}
-      </View>
+      {children(isSwiping)}
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
   container: { overflow: 'visible' },
-  // The end of a swipe must not also press the row.
-  swiping: { pointerEvents: 'none' },
   actionArea: { width: 104, paddingLeft: SPACING.sm },
   action: { flex: 1, borderRadius: RADIUS.card },
 });

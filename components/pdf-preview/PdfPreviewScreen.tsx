@@ -9,7 +9,6 @@ import { Button } from '@/components/ui/Button';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ActionBar } from '@/components/ui/FloatingBar';
 import { Header } from '@/components/ui/Header';
-import { layoutStyles } from '@/components/ui/layoutStyles';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import type { FormWithPdf } from '@/lib/services/pdfs';
@@ -62,14 +61,14 @@ export function PdfPreviewScreen({ formId }: { formId: string }): ReactElement {
             variant="tonal"
             icon="refresh"
             label="Regenerate"
-            style={layoutStyles.fill}
+            isFlexible
             isBusy={generation.isRunning}
             onPress={generation.run}
           />
           <Button
             icon="share-outline"
             label="Share"
-            style={layoutStyles.fill}
+            isFlexible
             isBusy={share.isRunning}
             onPress={share.run}
           />

@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useServices } from '@/components/app/contexts';
 import { goBack } from '@/components/app/navigation';
@@ -78,7 +77,7 @@ export function TemplateEditor({ initialTemplate, initialTab }: TemplateEditorPr
               variant="tonal"
               icon="add"
               label="Add section"
-              style={styles.action}
+              isFlexible
               onPress={() => setPanel({ type: 'section' })}
             />
           ) : (
@@ -86,7 +85,7 @@ export function TemplateEditor({ initialTemplate, initialTab }: TemplateEditorPr
               variant="tonal"
               icon="list-outline"
               label="Edit fields"
-              style={styles.action}
+              isFlexible
               onPress={() => setTab('fields')}
             />
           )}
@@ -94,7 +93,7 @@ export function TemplateEditor({ initialTemplate, initialTab }: TemplateEditorPr
             variant="neutral"
             icon="eye-outline"
             label="Preview"
-            style={styles.action}
+            isFlexible
             onPress={openPreview}
           />
         </ActionBar>
@@ -107,5 +106,3 @@ export function TemplateEditor({ initialTemplate, initialTab }: TemplateEditorPr
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ action: { flexGrow: 1, flexShrink: 1 } });

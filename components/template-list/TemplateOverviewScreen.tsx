@@ -6,7 +6,6 @@ import { useInitialQuery } from '@/components/app/useQuery';
 import { Button } from '@/components/ui/Button';
 import { ActionBar } from '@/components/ui/FloatingBar';
 import { Header } from '@/components/ui/Header';
-import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Screen } from '@/components/ui/Screen';
 import type { ServiceContext } from '@/lib/services/context';
 import { loadTemplate } from '@/lib/services/templates';
@@ -29,14 +28,10 @@ export function TemplateOverviewScreen({ templateId }: { templateId: string }): 
           <Button
             variant="tonal"
             label="Copy to edit"
-            style={layoutStyles.fill}
+            isFlexible
             onPress={() => copyToEdit.run(templateId)}
           />
-          <Button
-            label="Use template"
-            style={layoutStyles.fill}
-            onPress={() => startForm.run(templateId)}
-          />
+          <Button label="Use template" isFlexible onPress={() => startForm.run(templateId)} />
         </ActionBar>
       }
     >

@@ -107,7 +107,7 @@ export function SheetPanel({
           <BottomSheetScrollView
             keyboardShouldPersistTaps="handled"
             stickyHeaderIndices={[0]}
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+            contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg }}
           >
             <View style={[styles.headingBar, { backgroundColor: colors.bar }]}>
               <Freezable isFrozen={!isVisible}>
@@ -125,7 +125,9 @@ export function SheetPanel({
             </View>
             <Freezable isFrozen={!isVisible}>
               <SetSheetActionContext value={setAction}>
-                <InputComponentContext value={inputComponent}>{children}</InputComponentContext>
+                <InputComponentContext value={inputComponent}>
+                  <View style={styles.content}>{children}</View>
+                </InputComponentContext>
               </SetSheetActionContext>
             </Freezable>
           </BottomSheetScrollView>
@@ -152,13 +154,13 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.sm,
     borderRadius: 2,
   },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  content: { gap: SPACING.md, paddingTop: SPACING.md, paddingHorizontal: SPACING.lg },
   headingBar: {
-    marginHorizontal: -SPACING.lg,
-    paddingHorizontal: SPACING.lg,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.sm,
     paddingBottom: SPACING.xs,
   },
   // The scroll view would clip the button's shadow.
   action: { minWidth: 84, boxShadow: 'none' },
-  heading: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },
+  heading: { flexDirection: 'row', alignItems: 'center' },
 });

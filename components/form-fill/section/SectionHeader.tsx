@@ -50,11 +50,11 @@ export function SectionHeader({ section, lastForm, goTo }: SectionHeaderProps): 
   const session = useSession();
   const isLocked = useIsLocked();
   const [isListVisible, setIsListVisible] = useState(false);
-  const { title, position, sectionCount } = useFormSelector((form) => {
+  const { title, visibleSectionIndex, sectionCount } = useFormSelector((form) => {
     const { sections } = getEvaluation(form);
     return {
       title: getSectionTitle(section, form.template.sections.indexOf(section)),
-      position: sections.findIndex((item) => item.section === section),
+      visibleSectionIndex: sections.findIndex((item) => item.section === section),
       sectionCount: sections.length,
     };
   });
@@ -67,7 +67,7 @@ export function SectionHeader({ section, lastForm, goTo }: SectionHeaderProps): 
         style={styles.title}
       >
         <Text variant="caption" color="mutedText">
-          Section {position + 1} of {sectionCount}
+          Section {visibleSectionIndex + 1} of {sectionCount}
         </Text>
         <View style={layoutStyles.row}>
           <Text variant="heading" style={layoutStyles.shrink}>
@@ -76,7 +76,9 @@ export function SectionHeader({ section, lastForm, goTo }: SectionHeaderProps): 
           <Icon name="chevron-expand" size={18} color="mutedText" />
         </View>
       </Touchable>
-      {!isLocked && lastForm && position === 0 && <CopyLastFormChip lastForm={lastForm} />}
+      {!isLocked && lastForm && visibleSectionIndex === 0 && (
+        <CopyLastFormChip lastForm={lastForm} />
+      )}
       {!isLocked && <PassRemainingChip section={section} />}
       <SectionListSheet
         isVisible={isListVisible}

@@ -20,8 +20,8 @@ export function SectionPager({ navigation, lastForm }: SectionPagerProps): React
   const sections = useFormSelector((form) => form.template.sections);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [isPageScrollable, setIsPageScrollable] = useState(true);
-  const { visibleIndexes, position, target, goTo, moveBy } = navigation;
-  const pageIndex = visibleIndexes[position];
+  const { visibleIndexes, visibleSectionIndex, target, goTo, moveBy } = navigation;
+  const pageIndex = visibleIndexes[visibleSectionIndex];
 
   if (pageIndex === undefined) {
     return (

@@ -16,6 +16,7 @@ import { applyEdit, type Edit } from '../applyEdit';
 import type { EditorPanel } from '../editorNavigation';
 import { useTemplateSelector } from '../useTemplateSelector';
 import { OutlineItemView } from './OutlineItemView';
+import { useDragScrollCorrection } from './useDragScrollCorrection';
 import { useScrollToNewSection } from './useScrollToNewSection';
 
 // The drag gesture covers only the column of handles, so it does not compete with scrolling.
@@ -56,6 +57,7 @@ export const FieldsTab = memo(function FieldsTab({
   const sources = useMemo(() => indexSources(sections), [sections]);
   const [droppedItems, setDroppedItems] = useState<OutlineItem[] | null>(null);
   const scrollProps = useScrollToNewSection(sections);
+  const correctionProps = useDragScrollCorrection();
 
   const editTemplate = useAction('editTemplate', (edit: Edit) => applyEdit(session, edit));
   const dropItem = useAction(
@@ -74,6 +76,7 @@ export const FieldsTab = memo(function FieldsTab({
   return (
     <DraggableFlatList
       {...scrollProps}
+      {...correctionProps}
       testID="draggable-list"
       data={droppedItems ?? items}
       keyExtractor={(item) => item.key}
@@ -100,7 +103,10 @@ export const FieldsTab = memo(function FieldsTab({
       dragHitSlop={DRAG_AREA}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
       autoscrollThreshold={AUTOSCROLL_THRESHOLD}
-      onDragBegin={() => playHaptic('drag')}
+      onDragBegin={() => {
+        correctionProps.onDragBegin();
+        playHaptic('drag');
+      }}
       onPlaceholderIndexChange={() => playHaptic('selection')}
       onDragEnd={dropItem.run}
     />

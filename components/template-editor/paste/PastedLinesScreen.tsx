@@ -5,7 +5,6 @@ import { Button } from '@/components/ui/Button';
 import { CardSegment, RowCard } from '@/components/ui/Card';
 import { ActionBar } from '@/components/ui/FloatingBar';
 import { Header } from '@/components/ui/Header';
-import { layoutStyles } from '@/components/ui/layoutStyles';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenList } from '@/components/ui/ScreenList';
@@ -64,7 +63,7 @@ export function PastedLinesScreen({
         <ActionBar>
           <Button
             label={`Add ${describeLineCounts(lines)}`}
-            style={layoutStyles.fill}
+            isFlexible
             onPress={() => onAdd(lines)}
           />
         </ActionBar>

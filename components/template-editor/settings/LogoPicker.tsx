@@ -27,7 +27,7 @@ export function LogoPicker({ session }: { session: EditorSession }): ReactElemen
           icon={logoPath === null ? 'image-outline' : undefined}
           label={logoPath === null ? 'Choose logo' : 'Replace logo'}
           isBusy={chooseLogo.isRunning}
-          style={layoutStyles.fill}
+          isFlexible
           onPress={chooseLogo.run}
         />
         {logoPath !== null && (

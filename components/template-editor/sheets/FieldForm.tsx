@@ -67,7 +67,7 @@ export function FieldForm({
           tone="template"
           trailing={
             <Text variant="label" color="accentText">
-              Change type
+              Change
             </Text>
           }
           isExpanded={isChoosingType}
