@@ -15,6 +15,10 @@ export const PHONE_FRAME_CSS = `
 .phone * {
   scrollbar-width: none;
 }
+/* On a phone, a multiline input grows with its text. */
+.phone textarea {
+  field-sizing: content;
+}
 /* On a phone, measureLayout ignores the scroll offset. In a browser it does so only for a scroll
    view that is not an offset parent. The draggable list depends on it. */
 [data-testid='draggable-list'] {

@@ -53,3 +53,15 @@ it("keeps a form's templateId when its template is updated", async () => {
 
   expect((await loadForm(await simulateAppUpdate(context), id)).templateId).toBe(firstTemplate.id);
 });
+
+it('still launches when a full disk prevents a template update', async () => {
+  const context = await createTestContext();
+  await context.database.write((connection) =>
+    connection.run("UPDATE templates SET version = 0, name = 'Old'", [])
+  );
+  await context.flags.removeItem('seededTemplateVersions');
+  (await context.openConnection()).run = () =>
+    Promise.reject(new Error('database or disk is full'));
+
+  expect((await loadTemplate(await startServices(context), firstTemplate.id)).name).toBe('Old');
+});

@@ -1,9 +1,12 @@
 import { completeForm, renameForm, replaceContent } from '@/lib/domain/form/formLifecycle';
 import { removeRow } from '@/lib/domain/form/rows';
+import { purchaseSubscription } from '@/lib/services/entitlement';
 import { createForm, deleteForms, duplicateForm, updateStoredForm } from '@/lib/services/forms';
 import { createFormWriter } from '@/lib/services/formWriter';
 import { attachImages } from '@/lib/services/imageCapture';
+import { generatePdf } from '@/lib/services/pdfs';
 import { saveSettings } from '@/lib/services/settings';
+import { copyTemplate, deleteTemplate } from '@/lib/services/templates';
 import { FormSession } from '@/store/formSession';
 
 import {
@@ -16,6 +19,7 @@ import {
   buildTemplate,
   getAddress,
 } from '../../support/builders';
+import { createBlankPagePrinter } from '../../support/pdf';
 import { createSourceImage, storeForm } from '../../support/services';
 import { expectAtomicWrites } from '../../support/writeFaults';
 
@@ -31,6 +35,7 @@ async function createFixture(context) {
   for (const { filePath } of form.content.attachments)
     await context.documentFiles.writeFile(filePath, new Uint8Array(100));
   await storeForm(context, form);
+  await generatePdf(context, form.id);
 }
 
 /** Runs `edit` in Form fill, leaves the screen, and throws the failure that the screen showed. */
@@ -45,6 +50,10 @@ async function runInSession(context, edit) {
 const USE_CASES = {
   createForm: (context) => createForm(context, template.id),
   duplicateForm: (context) => duplicateForm(context, form.id),
+  copyTemplate: (context) => copyTemplate(context, template.id),
+  deleteTemplate: (context) => deleteTemplate(context, template.id),
+  generatePdf: (context) => generatePdf(context, form.id),
+  purchaseSubscription: (context) => purchaseSubscription(context),
   deleteForms: (context) => deleteForms(context, [form.id]),
   renameForm: (context) =>
     updateStoredForm(context, form.id, (stored) => renameForm(context, stored, 'Boiler')),
@@ -73,6 +82,10 @@ const USE_CASES = {
 it.each(Object.entries(USE_CASES))(
   '%s leaves the old or the new state whichever write fails',
   async (_name, run) => {
-    await expectAtomicWrites({ prepare: createFixture, run });
+    await expectAtomicWrites({
+      prepare: createFixture,
+      run,
+      overrides: { pdfPrinter: createBlankPagePrinter() },
+    });
   }
 );
