@@ -1,31 +1,36 @@
-// Exports the iOS and Android bundles of both phone entries, and fails if a release bundle has a
-// module from dev/.
+// Exports the bundles of both phone entries, and fails if a release bundle has a module from dev/.
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-const PLATFORMS = ['ios', 'android'];
+type Entry = { projectDirectory: string; platforms: string[]; expectsDevModules: boolean };
+
+const ENTRIES: Entry[] = [
+  { projectDirectory: '.', platforms: ['ios', 'android'], expectsDevModules: false },
+  // It adds no platform-specific code. Its modules from dev/ prove that the check detects them.
+  { projectDirectory: 'dev/phone', platforms: ['android'], expectsDevModules: true },
+];
 
 // The Hermes compiler has no build for Linux on Arm.
 const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
 
-function exportBundles(projectDirectory: string, outputDirectory: string): void {
-  const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
+function exportBundles({ projectDirectory, platforms }: Entry, outputDirectory: string): void {
   const options = [
-    ...platformArguments,
+    ...platforms.flatMap((platform) => ['--platform', platform]),
     ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
     '--source-maps',
     '--output-dir',
     outputDirectory,
   ];
+  // The CLI accepts the project directory only as the last argument.
   execFileSync(
     process.execPath,
     [
       '--env-file=dev/expo.env',
       'node_modules/expo/bin/cli',
       'export',
-      projectDirectory,
       ...options,
+      projectDirectory,
     ],
     { stdio: 'inherit' }
   );
@@ -41,18 +46,16 @@ function listDevModules(outputDirectory: string, platform: string): string[] {
     .filter((source) => /^\/?dev\//.test(source));
 }
 
-function checkEntry(projectDirectory: string, expectsDevModules: boolean): void {
-  const outputDirectory = path.resolve(projectDirectory, 'dist');
-  exportBundles(projectDirectory, outputDirectory);
-  for (const platform of PLATFORMS) {
+function checkEntry(entry: Entry): void {
+  const outputDirectory = path.resolve(entry.projectDirectory, 'dist');
+  exportBundles(entry, outputDirectory);
+  for (const platform of entry.platforms) {
     const devModules = listDevModules(outputDirectory, platform);
-    const summary = `entry=${projectDirectory} platform=${platform} devModules=[${devModules.join(', ')}]`;
-    if (devModules.length > 0 !== expectsDevModules)
-      throw new Error(`unexpected bundle: ${summary}`);
+    const hasDevModules = devModules.length > 0;
+    const summary = `entry=${entry.projectDirectory} platform=${platform} devModules=[${devModules.join(', ')}]`;
+    if (hasDevModules !== entry.expectsDevModules) throw new Error(`unexpected bundle: ${summary}`);
     console.log(summary);
   }
 }
 
-checkEntry('.', false);
-// This entry must have modules from dev/, which also proves that the check detects them.
-checkEntry('dev/phone', true);
+ENTRIES.forEach(checkEntry);
