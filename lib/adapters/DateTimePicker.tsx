@@ -37,6 +37,7 @@ function openAndroidDialog(
       is24Hour,
       onValueChange: (_event, date) => resolve(date),
       onDismiss: () => resolve(null),
+      onError: () => resolve(null),
     });
   });
 }
