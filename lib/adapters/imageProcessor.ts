@@ -3,7 +3,8 @@ import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manip
 
 import { createTaskQueue } from '@/lib/domain/concurrency';
 import { AppError, wrapError } from '@/lib/domain/errors';
-import type { ImageConversion, ImageProcessor } from '@/lib/ports/imaging';
+import type { ImageConversion } from '@/lib/domain/imageConversions';
+import type { ImageProcessor } from '@/lib/ports/imaging';
 
 import { throwWriteError } from './diskSpace';
 import { deleteIfExists } from './fileStore';

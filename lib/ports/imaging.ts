@@ -1,9 +1,4 @@
-export type ImageConversion = {
-  maxLongEdge: number;
-  format: 'jpeg' | 'png';
-  /** From 0 to 1. Ignored for PNG. */
-  quality: number;
-};
+import type { ImageConversion } from '@/lib/domain/imageConversions';
 
 export type EncodedImage = { bytes: Uint8Array; width: number; height: number };
 
