@@ -21,7 +21,7 @@ import {
 } from '../../support/builders';
 import { createBlankPagePrinter } from '../../support/pdf';
 import { createSourceImage, storeForm } from '../../support/services';
-import { expectAtomicWrites } from '../../support/writeFaults';
+import { expectAtomicWrites, forEachWriteFailure } from '../../support/writeFaults';
 
 const item = buildField({ defaultRule: 'fixed', defaultValue: 'Pump' });
 const photo = buildField({ type: 'photo' });
@@ -53,7 +53,6 @@ const USE_CASES = {
   copyTemplate: (context) => copyTemplate(context, template.id),
   deleteTemplate: (context) => deleteTemplate(context, template.id),
   generatePdf: (context) => generatePdf(context, form.id),
-  purchaseSubscription: (context) => purchaseSubscription(context),
   deleteForms: (context) => deleteForms(context, [form.id]),
   renameForm: (context) =>
     updateStoredForm(context, form.id, (stored) => renameForm(context, stored, 'Boiler')),
@@ -89,3 +88,13 @@ it.each(Object.entries(USE_CASES))(
     });
   }
 );
+
+it('purchaseSubscription succeeds with the old or the new cache whichever write fails', async () => {
+  await forEachWriteFailure(
+    { run: purchaseSubscription },
+    ({ state, oldState, newState, error }) => {
+      expect(error).toBeNull();
+      expect([oldState, newState]).toContainEqual(state);
+    }
+  );
+});
