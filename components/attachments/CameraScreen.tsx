@@ -14,6 +14,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useContentPadding } from '@/components/ui/ScreenScrollView';
 import { DOCUMENT_COLORS } from '@/constants/colors';
 import { RADIUS, SIZE, SPACING } from '@/constants/layout';
+import { BAR_MAX_FONT_SCALE } from '@/constants/typography';
 import { wrapError } from '@/lib/domain/errors';
 import type { Attachment } from '@/lib/domain/form/form';
 import { formatCount } from '@/lib/domain/text';
@@ -51,6 +52,7 @@ export function CameraScreen({ photos, onPhotoTaken, onClose }: CameraScreenProp
     <Chip
       label={`Flash ${flashMode}`}
       icon={flashMode === 'off' ? 'flash-off-outline' : 'flash'}
+      maxFontScale={BAR_MAX_FONT_SCALE}
       onPress={() => setFlashMode(NEXT_FLASH_MODES[flashMode])}
     />
   );

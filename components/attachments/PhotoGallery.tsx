@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Overlay } from '@/components/ui/Overlay';
+import { useColors } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS } from '@/constants/layout';
 import type { Attachment } from '@/lib/domain/form/form';
@@ -10,7 +11,8 @@ import type { Attachment } from '@/lib/domain/form/form';
 import { PhotoViewer, type PhotoEditing } from './PhotoViewer';
 import { StoredImageView } from './StoredImageView';
 
-export const THUMBNAIL_SIZE = 72;
+/** Four fit in a row of a card at 360 dp. */
+export const THUMBNAIL_SIZE = 66;
 
 type PhotoGalleryProps = {
   fieldLabel: string;
@@ -28,6 +30,7 @@ export function PhotoGallery({
   editing,
   children,
 }: PhotoGalleryProps): ReactElement {
+  const colors = useColors();
   const [openIndex, setOpenIndex] = useState<number | null>(null);
   const closeViewer = (): void => setOpenIndex(null);
   return (
@@ -43,7 +46,7 @@ export function PhotoGallery({
             filePath={filePath}
             label={caption || `Photo ${index + 1}`}
             fit="cover"
-            style={styles.thumbnail}
+            style={[styles.thumbnail, { borderWidth: 1, borderColor: colors.divider }]}
           />
         </Touchable>
       ))}

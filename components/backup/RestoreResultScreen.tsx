@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { CardSegment, RowCard } from '@/components/ui/Card';
@@ -7,11 +7,11 @@ import { ActionBar } from '@/components/ui/FloatingBar';
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { Header } from '@/components/ui/Header';
 import type { IconName } from '@/components/ui/Icon';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenList } from '@/components/ui/ScreenList';
 import type { Tone } from '@/constants/colors';
-import { SPACING } from '@/constants/layout';
 import { formatCount } from '@/lib/domain/text';
 import type { RestoreOutcome, RestoreResult } from '@/lib/services/backup/restoreBackup';
 
@@ -57,7 +57,7 @@ function ResultSummary({ result }: { result: RestoreResult }): ReactElement {
   })).filter(({ subtitle }) => subtitle !== '');
   return (
     <>
-      <View style={styles.cards}>
+      <View style={layoutStyles.cardStack}>
         <SummaryCard {...describeResult(result)} />
         {rows.length > 0 && (
           <RowCard>
@@ -99,5 +99,3 @@ export function RestoreResultScreen({ result, onClose }: RestoreResultScreenProp
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ cards: { gap: SPACING.md } });

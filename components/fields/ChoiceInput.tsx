@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
+import { Chip, CHIP_ICON_WIDTH } from '@/components/ui/Chip';
+import type { IconName } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Text } from '@/components/ui/Text';
@@ -11,6 +12,17 @@ import { foldText } from '@/lib/domain/text';
 import type { InputProps } from './inputProps';
 
 const COLLAPSED_OPTION_COUNT = 10;
+const OPTION_PADDING = 11;
+
+/** An option has the same width in both states, so that a tap never moves the other options. */
+function getOptionAppearance(
+  isMultiple: boolean,
+  isSelected: boolean
+): { icon?: IconName; style: ViewStyle } {
+  if (isMultiple)
+    return { icon: isSelected ? 'checkbox' : 'square-outline', style: styles.withIcon };
+  return isSelected ? { icon: 'checkmark', style: styles.withIcon } : { style: styles.withoutIcon };
+}
 
 export function ChoiceInput({
   field,
@@ -52,7 +64,7 @@ export function ChoiceInput({
             key={option}
             role={isMultiple ? 'checkbox' : 'radio'}
             label={option}
-            icon={isSelected(option) ? 'checkmark' : undefined}
+            {...getOptionAppearance(isMultiple, isSelected(option))}
             isSelected={isSelected(option)}
             isDisabled={isReadOnly}
             onPress={() => toggleOption(option)}
@@ -72,3 +84,8 @@ export function ChoiceInput({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  withIcon: { paddingHorizontal: OPTION_PADDING },
+  withoutIcon: { paddingHorizontal: OPTION_PADDING + CHIP_ICON_WIDTH / 2 },
+});

@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { describeFlag } from '@/lib/domain/form/describeEvaluation';
 import type { EvaluatedField } from '@/lib/domain/form/evaluation';
+import { getStatementText } from '@/lib/domain/template/field';
 import { isPassFailValue } from '@/lib/domain/template/fieldValue';
 import { EMPTY_VALUE_TEXT, formatValue } from '@/lib/domain/template/formatValue';
 
@@ -26,7 +27,7 @@ function AnswerValue({ item }: { item: EvaluatedField }): ReactElement | null {
     <Text
       selectable
       variant={field.type === 'calculation' ? 'rowTitle' : 'input'}
-      style={layoutStyles.shrink}
+      style={styles.value}
     >
       {formatValue(field, value, locale) || EMPTY_VALUE_TEXT}
     </Text>
@@ -38,21 +39,32 @@ export function AnswerSummary({ item }: { item: EvaluatedField }): ReactElement 
   const { field, attachments } = item;
   const flagText = describeFlag(item, locale);
   const [firstAttachment] = attachments;
+  const hasShortValue = field.type === 'checkbox' || field.type === 'passFail' || !item.isAnswered;
+  const statementText = getStatementText(field);
+  const statement = statementText !== '' && (
+    <Text selectable variant="caption" color="mutedText">
+      {statementText}
+    </Text>
+  );
   if (field.type === 'heading') {
     return (
-      <Text role="heading" variant="label" color="accentText" style={styles.container}>
-        {field.label}
-      </Text>
+      <View style={styles.container}>
+        <Text role="heading" variant="label" color="accentText">
+          {field.label}
+        </Text>
+        {statement}
+      </View>
     );
   }
   return (
     <View style={styles.container}>
-      <View style={styles.line}>
+      <View style={[styles.line, !hasShortValue && styles.wrapping]}>
         <Text color="mutedText" style={layoutStyles.shrink}>
           {field.label}
         </Text>
         <AnswerValue item={item} />
       </View>
+      {statement}
       {flagText !== '' &&
         (item.flag === 'fail' ? (
           <Text selectable>{flagText}</Text>
@@ -71,13 +83,14 @@ export function AnswerSummary({ item }: { item: EvaluatedField }): ReactElement 
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: 13 },
-  // A value that does not fit beside its label wraps below it.
   line: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.lg,
     rowGap: 2,
   },
+  // A value that does not fit beside its label wraps below it.
+  wrapping: { flexWrap: 'wrap' },
+  value: { flexShrink: 0, maxWidth: '100%' },
 });

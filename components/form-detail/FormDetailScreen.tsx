@@ -72,7 +72,7 @@ function FormDetail({ form, pdfDocument, isStale }: FormWithPdf): ReactElement {
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
-        ListHeaderComponentStyle={layoutStyles.stack}
+        ListHeaderComponentStyle={layoutStyles.cardStack}
         ListHeaderComponent={
           <>
             {isStale && <StalePdfBanner onRegenerate={makePdf.run} />}

@@ -2,7 +2,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Banner } from '@/components/ui/Banner';
+import { ErrorBanner } from '@/components/ui/Banner';
 import { Header } from '@/components/ui/Header';
 import { InlineMessage } from '@/components/ui/InlineMessage';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -34,7 +34,7 @@ function FailureBanner(): ReactElement | null {
     label: failure.hasUnsavedChanges ? 'Retry' : 'OK',
     onPress: () => void session.save(),
   };
-  return <Banner tone="error" icon="alert-circle" title={title} message={advice} action={action} />;
+  return <ErrorBanner title={title} message={advice} action={action} />;
 }
 
 const FillProgress = memo(function FillProgress({
@@ -71,5 +71,10 @@ export function FillHeader({ isPreview, actions, onBack }: FillHeaderProps): Rea
 
 const styles = StyleSheet.create({
   progress: { gap: 6, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-  statusRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  statusRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
 });

@@ -55,19 +55,19 @@ export function FormCard({
           <Text variant="rowTitle" numberOfLines={2}>
             {form.title}
           </Text>
-          <Text variant="caption" color="mutedText" numberOfLines={1}>
-            {form.templateName}
-          </Text>
-          <View style={[layoutStyles.row, styles.statusRow]}>
-            <FormStatusChips
-              status={form.status}
-              missingCount={form.missingRequiredCount}
-              flaggedCount={form.flaggedCount}
-            />
+          <View style={[layoutStyles.row, styles.captionRow]}>
+            <Text variant="caption" color="mutedText" numberOfLines={1} style={layoutStyles.fill}>
+              {form.templateName}
+            </Text>
             <Text variant="caption" color="mutedText">
               {formatRecentInstant(form.createdAt, getCurrentTime(), locale)}
             </Text>
           </View>
+          <FormStatusChips
+            status={form.status}
+            missingCount={form.missingRequiredCount}
+            flaggedCount={form.flaggedCount}
+          />
         </View>
       </Touchable>
     </RowCard>
@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  statusRow: { justifyContent: 'space-between', marginTop: SPACING.sm },
+  captionRow: { marginBottom: SPACING.sm },
 });

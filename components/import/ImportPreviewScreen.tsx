@@ -1,6 +1,5 @@
 import { router, useNavigation } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useServices } from '@/components/app/contexts';
 import { goBack } from '@/components/app/navigation';
@@ -13,12 +12,12 @@ import { ActionBar } from '@/components/ui/FloatingBar';
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { playHaptic } from '@/components/ui/haptics';
 import { Header } from '@/components/ui/Header';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenList } from '@/components/ui/ScreenList';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { Tone } from '@/constants/colors';
-import { SPACING } from '@/constants/layout';
 import { commitImport, type ImportPreview, type ImportResult } from '@/lib/services/importFile';
 import { showToast } from '@/store/toastStore';
 
@@ -80,7 +79,7 @@ export function ImportPreviewScreen({ preview }: { preview: ImportPreview }): Re
         renderItem={({ item }) => <PreviewRow item={item} tone={isForm ? 'accent' : 'template'} />}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
-        ListHeaderComponentStyle={styles.listHeader}
+        ListHeaderComponentStyle={layoutStyles.cardStack}
         ListHeaderComponent={
           <>
             {isCopy && (
@@ -108,5 +107,3 @@ export function ImportPreviewScreen({ preview }: { preview: ImportPreview }): Re
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ listHeader: { gap: SPACING.md } });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { Banner } from '@/components/ui/Banner';
+import { Banner, ErrorBanner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { StatusChip } from '@/components/ui/StatusChip';
@@ -61,15 +61,7 @@ export function PlanCard({ query }: { query: OfferQuery }): ReactElement {
   }
   if (query.status === 'error') {
     const { title, advice } = ERROR_MESSAGES.storeFailed;
-    return (
-      <Banner
-        tone="error"
-        icon="alert-circle-outline"
-        title={title}
-        message={advice}
-        action={retry}
-      />
-    );
+    return <ErrorBanner title={title} message={advice} action={retry} />;
   }
   return (
     <Banner

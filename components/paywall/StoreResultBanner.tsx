@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '@/components/ui/Banner';
+import { Banner, ErrorBanner } from '@/components/ui/Banner';
 import { getErrorMessage } from '@/lib/domain/errorMessages';
 
 import type { PaywallActions } from './usePaywallActions';
@@ -15,9 +15,7 @@ export function StoreResultBanner({ state, runOperation }: PaywallActions): Reac
     case 'error': {
       const { title, advice } = getErrorMessage(state.error);
       return (
-        <Banner
-          tone="error"
-          icon="alert-circle-outline"
+        <ErrorBanner
           title={title}
           message={advice}
           action={{ label: 'Try again', onPress: () => runOperation(state.operation) }}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { StalePdfBanner } from '@/components/form-common/StalePdfBanner';
-import { Banner } from '@/components/ui/Banner';
+import { Banner, ErrorBanner } from '@/components/ui/Banner';
 import { getErrorMessage } from '@/lib/domain/errorMessages';
 
 import type { PdfGeneration } from './usePdfGeneration';
@@ -19,9 +19,7 @@ export function GenerationBanner({
   if (generation.error) {
     const { title, advice } = getErrorMessage(generation.error);
     return (
-      <Banner
-        tone="error"
-        icon="alert-circle-outline"
+      <ErrorBanner
         title={title}
         message={`This is the previous PDF. ${advice}`}
         action={{ label: 'Try again', onPress: generation.run }}

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { goBack } from '@/components/app/navigation';
 import type { Action } from '@/components/app/useAction';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Header } from '@/components/ui/Header';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { SPACING } from '@/constants/layout';
+import { BAR_MAX_FONT_SCALE } from '@/constants/typography';
 import { getDraftName } from '@/lib/domain/editor/templateDraft';
 import type { EditorSession } from '@/store/editorSession';
 
@@ -38,29 +40,24 @@ export function EditorHeader({
       onBack={goBack}
       actions={<Button label="Save" isBusy={save.isRunning} onPress={save.run} />}
     >
-      <ScrollView
-        horizontal
-        role="tablist"
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.tabs}
-      >
+      <View role="tablist" style={styles.tabs}>
         {TABS.map(({ tab, label }) => (
           <Chip
             key={tab}
             role="tab"
             label={label}
             isSelected={tab === selectedTab}
-            style={styles.tab}
+            style={[styles.tab, tab === 'page' && layoutStyles.shrink]}
+            maxFontScale={BAR_MAX_FONT_SCALE}
             onPress={() => onSelectTab(tab)}
           />
         ))}
-      </ScrollView>
+      </View>
     </Header>
   );
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexGrow: 1, gap: 6, padding: SPACING.sm, paddingTop: SPACING.xs },
+  tabs: { flexDirection: 'row', gap: 6, padding: SPACING.sm, paddingTop: SPACING.xs },
   tab: { flexGrow: 1, paddingHorizontal: SPACING.md },
 });

@@ -34,7 +34,7 @@ function PreviewFormFill({ template, onClose }: TemplatePreviewProps): ReactElem
         lastForm={null}
         headerActions={
           <Button
-            variant="tonal"
+            variant="text"
             icon="document-text-outline"
             label="PDF"
             accessibilityLabel="Preview PDF"

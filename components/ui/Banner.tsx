@@ -43,6 +43,10 @@ export function Banner({ tone, icon, title, message, action }: BannerProps): Rea
   );
 }
 
+export function ErrorBanner(props: Omit<BannerProps, 'tone' | 'icon'>): ReactElement {
+  return <Banner tone="error" icon="alert-circle-outline" {...props} />;
+}
+
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',

@@ -11,6 +11,11 @@ import { Text } from './Text';
 import { useColors } from './theme';
 import { Touchable } from './Touchable';
 
+const ICON_SIZE = 18;
+const CONTENT_GAP = 6;
+/** How much wider an icon makes a chip. */
+export const CHIP_ICON_WIDTH = ICON_SIZE + CONTENT_GAP;
+
 type ChipProps = {
   label: string;
   onPress: () => void;
@@ -21,6 +26,8 @@ type ChipProps = {
   count?: number;
   /** The colors when selected. The default is the solid accent color. */
   tone?: Tone;
+  /** For a chip in a fixed bar. */
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -43,6 +50,7 @@ export function Chip({
   icon,
   count,
   tone,
+  maxFontScale,
   style,
 }: ChipProps): ReactElement {
   const colors = useColors();
@@ -65,8 +73,13 @@ export function Chip({
         style,
       ]}
     >
-      {icon && <Icon name={icon} size={18} color={foreground} />}
-      <Text variant="label" color={foreground} style={layoutStyles.shrink}>
+      {icon && <Icon name={icon} size={ICON_SIZE} color={foreground} />}
+      <Text
+        variant="label"
+        color={foreground}
+        maxFontSizeMultiplier={maxFontScale}
+        style={layoutStyles.shrink}
+      >
         {label}
       </Text>
       {count !== undefined && (
@@ -83,7 +96,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
+    gap: CONTENT_GAP,
     minWidth: SIZE.touchTarget,
     maxWidth: '100%',
     minHeight: SIZE.touchTarget,

@@ -24,6 +24,8 @@ type ListRowProps = {
   isDisabled?: boolean;
   isExpanded?: boolean;
   onPress?: () => void;
+  /** Non-interactive content below the subtitle. */
+  children?: ReactNode;
 };
 
 export function ListRow({
@@ -37,6 +39,7 @@ export function ListRow({
   isDisabled,
   isExpanded,
   onPress,
+  children,
 }: ListRowProps): ReactElement {
   const contentStyle = [
     styles.content,
@@ -53,6 +56,7 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {children}
       </View>
       {trailing}
       {trailingIcon && <Icon name={trailingIcon} size={20} color="mutedText" />}

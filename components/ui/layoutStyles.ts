@@ -10,4 +10,5 @@ export const layoutStyles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   stack: { gap: SPACING.sm },
+  cardStack: { gap: SPACING.md },
 });

@@ -1,10 +1,11 @@
+import { LIMITS } from '@/lib/domain/limits';
+
 import { test } from './support/fixtures';
 
 test('photos and signatures', async ({ app, captureScreen }) => {
   await app.startForm('Vehicle inspection');
   await app.getDeviceControl('Camera denied').check();
   await app.pressButton('Photos: Camera');
-  await app.getControl('Open Settings').scrollIntoViewIfNeeded();
   await captureScreen('photo-camera-denied', 'Camera access is off');
   await app.getDeviceControl('Camera denied').uncheck();
 
@@ -29,4 +30,19 @@ test('photos and signatures', async ({ app, captureScreen }) => {
   await app.pressButton('Done');
   await app.getInput('Driver’s name').fill('Test driver');
   await captureScreen('signature-changed-after-signing', 'Sign again');
+});
+
+test('the photo limit and a missing image', async ({ app, page, captureScreen }) => {
+  await app.startForm('Vehicle inspection');
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    app.pressButton('Photos: Library'),
+  ]);
+  await fileChooser.setFiles(Array(LIMITS.attachmentCount).fill('assets/icons/icon.png'));
+  await captureScreen('photo-limit-dialog', 'OK');
+  await app.pressButton('OK');
+
+  await page.evaluate(() => caches.delete('documents'));
+  await page.reload();
+  await captureScreen('photo-missing', 'Image missing');
 });

@@ -34,7 +34,12 @@ test('Forms tab', async ({ app, page, captureScreen }) => {
   await app.pressButton('Cancel');
 
   await startTrial(app);
-  await pausePrinter(page);
+  const resumePrinter = await pausePrinter(page);
   await app.pressButton('Share as one PDF');
   await captureScreen('forms-progress-dialog', '0 of 2');
+  await app.pressButton('Cancel');
+  resumePrinter();
+  await app.pressButton('Delete selected');
+  await app.pressButton('Delete');
+  await captureScreen('forms-deleted-toast', '2 forms deleted', { isToastIncluded: true });
 });

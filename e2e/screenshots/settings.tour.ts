@@ -21,8 +21,7 @@ test('Settings, Help and the error log', async ({ app, captureScreen }) => {
   await captureScreen('legal-terms', 'In short');
   await app.pressButton('Back');
 
-  await app.getText('Version').scrollIntoViewIfNeeded();
-  await captureScreen('settings-end', 'Error log');
+  await captureScreen('settings-end', 'Version');
   await app.pressButton('Error log');
   await captureScreen('error-log-empty', 'No errors recorded');
   await app.pressButton('Back');

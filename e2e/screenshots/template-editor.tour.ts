@@ -47,18 +47,21 @@ test('editor with a copied template', async ({ app, page, captureScreen }) => {
   await captureScreen('editor-fields', 'Add section');
   await app.getText('Odometer *').click();
   await app.pressButton(/^More options/);
-  await app.getInput('Help text').scrollIntoViewIfNeeded();
-  await captureScreen('editor-field-more-options', 'Help text');
+  await captureScreen('editor-field-more-options', 'Decimal places');
   await app.pressButton('Close');
   await app.pressButton('Odometer actions');
   await captureScreen('editor-field-menu', 'Move up');
   await app.pressButton('Close');
+  await app.scrollTo(app.getControl('Safe to drive actions'));
+  await app.chooseMenuItem('Delete', 'Safe to drive actions');
+  await captureScreen('editor-rules-dialog', 'Delete anyway');
+  await app.pressButton('Cancel');
+
   await app.openTab('Details');
   await captureScreen('editor-details', 'Description');
   await app.openTab('Header and footer');
-  await captureScreen('editor-header-and-footer', 'Choose logo');
-  await app.getControl('Remove footer item 1').scrollIntoViewIfNeeded();
-  await captureScreen('editor-footer-items', 'Footer');
+  await captureScreen('editor-header-and-footer', 'Header');
+  await captureScreen('editor-footer-items', 'Footer item 1');
 
   await app.pressButton('Preview');
   await captureScreen('editor-preview', 'Preview only');

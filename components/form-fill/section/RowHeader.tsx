@@ -5,6 +5,7 @@ import { useServices } from '@/components/app/contexts';
 import { useAction } from '@/components/app/useAction';
 import { IssueChips } from '@/components/form-common/FormStatusChips';
 import { CardSegment } from '@/components/ui/Card';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { ListRow } from '@/components/ui/ListRow';
 import { MenuButton, type MenuItem } from '@/components/ui/MenuButton';
 import { SPACING } from '@/constants/layout';
@@ -81,6 +82,7 @@ export function RowHeader(props: RowHeaderProps): ReactElement {
   const { key, rowIndex, rowCount, isExpanded, isLast } = item;
   const { locale } = useServices();
   const isLocked = useIsLocked();
+  const toggleIcon = isExpanded ? 'chevron-down' : 'chevron-forward';
   const summary = useFormSelector((form) => {
     const row = isExpanded ? undefined : findEvaluatedSection(form, section)?.rows[rowIndex];
     return (
@@ -97,23 +99,22 @@ export function RowHeader(props: RowHeaderProps): ReactElement {
       <ListRow
         title={`Row ${rowIndex + 1}`}
         subtitle={summary?.text}
-        icon={isExpanded ? 'chevron-down' : 'chevron-forward'}
+        icon={rowCount > 1 ? toggleIcon : 'list-outline'}
         isExpanded={isExpanded}
         onPress={rowCount > 1 ? () => onExpand(isExpanded ? null : key) : undefined}
-        trailing={
-          summary && (
-            <View style={styles.chips}>
-              <IssueChips missingCount={summary.missingCount} flaggedCount={summary.flaggedCount} />
-            </View>
-          )
-        }
         action={!isLocked && <RowMenu {...props} />}
-      />
+      >
+        {summary && summary.missingCount + summary.flaggedCount > 0 && (
+          <View style={[layoutStyles.wrap, styles.chips]}>
+            <IssueChips missingCount={summary.missingCount} flaggedCount={summary.flaggedCount} />
+          </View>
+        )}
+      </ListRow>
     </CardSegment>
   );
 }
 
 const styles = StyleSheet.create({
   laterRow: { marginTop: SPACING.md },
-  chips: { alignItems: 'flex-end', gap: SPACING.xs },
+  chips: { gap: 6, marginTop: 6 },
 });

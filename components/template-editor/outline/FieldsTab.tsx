@@ -8,8 +8,8 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { useContentPadding } from '@/components/ui/ScreenScrollView';
 import { SIZE, SPACING } from '@/constants/layout';
 import { listOutlineItems, moveOutlineItem, type OutlineItem } from '@/lib/domain/editor/outline';
-import { indexSources } from '@/lib/domain/template/references';
 import { hasFields } from '@/lib/domain/editor/templateDraft';
+import { indexSources } from '@/lib/domain/template/references';
 import type { EditorSession } from '@/store/editorSession';
 
 import { applyEdit, type Edit } from '../applyEdit';
@@ -57,7 +57,7 @@ export const FieldsTab = memo(function FieldsTab({
   const sources = useMemo(() => indexSources(sections), [sections]);
   const [droppedItems, setDroppedItems] = useState<OutlineItem[] | null>(null);
   const scrollProps = useScrollToNewSection(sections);
-  const correctionProps = useDragScrollCorrection();
+  const correctionProps = useDragScrollCorrection(() => playHaptic('drag'));
 
   const editTemplate = useAction('editTemplate', (edit: Edit) => applyEdit(session, edit));
   const dropItem = useAction(
@@ -103,10 +103,6 @@ export const FieldsTab = memo(function FieldsTab({
       dragHitSlop={DRAG_AREA}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
       autoscrollThreshold={AUTOSCROLL_THRESHOLD}
-      onDragBegin={() => {
-        correctionProps.onDragBegin();
-        playHaptic('drag');
-      }}
       onPlaceholderIndexChange={() => playHaptic('selection')}
       onDragEnd={dropItem.run}
     />

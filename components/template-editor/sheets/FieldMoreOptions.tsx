@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { Labeled } from '@/components/ui/Labeled';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
 import type { FieldDraft } from '@/lib/domain/editor/fieldDraft';
@@ -12,6 +11,7 @@ import { getDecimalPlaces } from '@/lib/domain/template/formatValue';
 import { ConditionEditor } from './ConditionEditor';
 import { RangeEditor } from './RangeEditor';
 import type { DraftForm } from './useDraftForm';
+import { ChipGroup } from '../controls/ChipGroup';
 import { MoreOptions } from '../controls/MoreOptions';
 
 const PROPERTIES = ['unit', 'expectedMin', 'expectedMax', 'visibilityCondition'] as const;
@@ -20,7 +20,7 @@ const UNIT_POSITIONS = [
   { value: 'after', label: 'After the number' },
 ] as const;
 const DECIMAL_PLACES = Array.from({ length: LIMITS.decimalPlaces + 1 }, (_, count) => ({
-  value: String(count),
+  value: count,
   label: String(count),
 }));
 
@@ -53,14 +53,12 @@ export function FieldMoreOptions({ form, field, scope }: FieldMoreOptionsProps):
               onChange={(unitPosition) => update({ unitPosition })}
             />
           )}
-          <Labeled label="Decimal places">
-            <SegmentedControl
-              label="Decimal places"
-              options={DECIMAL_PLACES}
-              value={String(getDecimalPlaces(field))}
-              onChange={(count) => update({ decimalPlaces: Number(count) })}
-            />
-          </Labeled>
+          <ChipGroup
+            label="Decimal places"
+            options={DECIMAL_PLACES}
+            value={getDecimalPlaces(field)}
+            onChange={(decimalPlaces) => update({ decimalPlaces })}
+          />
           <RangeEditor form={form} range="expected" />
         </>
       )}

@@ -66,7 +66,7 @@ export function FieldSettings({
       {hasPlaceholder(field.type) && (
         <TextField
           label="Placeholder"
-          placeholder="Shown until there is an answer"
+          placeholder="Shown while it's empty"
           value={draft.placeholder}
           errorMessage={errors.placeholder}
           onChangeText={(placeholder) => update({ placeholder })}
