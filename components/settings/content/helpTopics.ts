@@ -28,6 +28,11 @@ export const HELP_TOPICS: HelpTopic[] = [
           'Open it and tap Edit. It is a draft again until you tap Finish. If you change an answer above a signature, that signature is marked "Changed after signing" until it is signed again.',
       },
       {
+        question: 'How do I delete a form?',
+        answer:
+          'Swipe it to the left in Forms, or choose Delete in its menu. To delete several, touch and hold one, then tap the others.',
+      },
+      {
         question: 'What is a flagged item?',
         answer:
           'A check marked Fail, or a reading outside its expected range. Flags never stop you from finishing. The first page of the PDF lists them.',
