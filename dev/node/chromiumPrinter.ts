@@ -11,6 +11,7 @@ const FONT_FILE_NAMES: Record<PdfFontWeight, string> = {
   bold: 'Nunito-Bold.ttf',
 };
 const POINTS_PER_INCH = 72;
+const DOCUMENT_URL = 'http://localhost/document.html';
 
 let browserPromise: Promise<Browser> | undefined;
 // Opening a page starts a process, which takes longer than most prints.
@@ -46,7 +47,13 @@ export const chromiumPrinter: PdfPrinter = {
     const page =
       idlePages.pop() ?? (await browser.newPage({ javaScriptEnabled: false, offline: true }));
     try {
-      await page.setContent(addPageMarginRule(request));
+      // An intercepted navigation, because setContent takes seconds for megabytes of inlined images.
+      const response = {
+        contentType: 'text/html; charset=utf-8',
+        body: addPageMarginRule(request),
+      };
+      await page.route(DOCUMENT_URL, (route) => route.fulfill(response));
+      await page.goto(DOCUMENT_URL);
       const pdf = await page.pdf({
         width: `${request.width / POINTS_PER_INCH}in`,
         height: `${request.height / POINTS_PER_INCH}in`,
