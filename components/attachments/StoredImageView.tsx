@@ -3,10 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useServices } from '@/components/app/contexts';
-import { Icon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
 import { useColors } from '@/components/ui/theme';
+
+// A thumbnail has a fixed size.
+const PLACEHOLDER_MAX_FONT_SCALE = 1.2;
 
 type StoredImageViewProps = {
   filePath: string;
@@ -28,8 +30,12 @@ export function StoredImageView({
   if (failedPath === filePath) {
     return (
       <View style={[style, layoutStyles.center, { backgroundColor: colors.mutedSurface }]}>
-        <Icon name="image-outline" color="mutedText" />
-        <Text variant="caption" color="mutedText" align="center">
+        <Text
+          variant="caption"
+          color="mutedText"
+          align="center"
+          maxFontSizeMultiplier={PLACEHOLDER_MAX_FONT_SCALE}
+        >
           Image missing
         </Text>
       </View>

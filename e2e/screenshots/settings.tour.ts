@@ -4,7 +4,7 @@ import { startTrial } from '../support/sharing';
 
 test('Settings, Help and the error log', async ({ app, captureScreen }) => {
   await app.openTab('Settings');
-  await captureScreen('settings-free', 'No backup yet');
+  await captureScreen('settings-free', 'Free plan');
   await startTrial(app);
   await captureScreen('settings-trial', 'Free trial');
 
