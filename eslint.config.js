@@ -49,6 +49,7 @@ module.exports = defineConfig([
       'import/ignore': ['node_modules'],
     },
     rules: {
+      curly: ['error', 'multi-line'],
       'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/order': [
@@ -64,9 +65,11 @@ module.exports = defineConfig([
   {
     files: ['**/*.{ts,tsx}'],
     ignores: ['__tests__/**', 'e2e/**'],
+    languageOptions: { parserOptions: { project: './tsconfig.json' } },
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
     },
   },
   {

@@ -68,8 +68,9 @@ export class FakeBilling implements Billing {
 
   async purchase(): Promise<'ok' | 'cancelled'> {
     const { mode, purchaseOutcome } = this.requestAccount();
-    if (purchaseOutcome === 'failed')
+    if (purchaseOutcome === 'failed') {
       throw new Error('simulated store error: purchaseOutcome=failed');
+    }
     if (purchaseOutcome === 'cancelled') return 'cancelled';
     if (purchaseOutcome === 'pending') return 'ok';
     if (mode === 'inactive') this.setMode('trial');
@@ -89,8 +90,9 @@ export class FakeBilling implements Billing {
   /** Throws in the modes in which the store does not answer. */
   protected requestAccount(): FakeBillingState {
     const account = this.state.getState();
-    if (account.mode === 'offline' || account.mode === 'failing')
+    if (account.mode === 'offline' || account.mode === 'failing') {
       throw new Error(`simulated store error: mode=${account.mode}`);
+    }
     return account;
   }
 }

@@ -1,6 +1,6 @@
-import { readPdfPages } from '../dev/node/pdfText';
 import { expect, test } from './support/fixtures';
 import { captureSharedFile, startTrial } from './support/sharing';
+import { readPdfPages } from '../dev/node/pdfText';
 
 test.beforeEach(async ({ app }) => {
   for (const vehicleId of ['Van 7', 'Van 12']) {

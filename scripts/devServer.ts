@@ -22,8 +22,9 @@ export async function runWithDevServer<Result>(
   const server = spawn(process.execPath, command, { stdio: ['ignore', 'ignore', 'inherit'] });
   try {
     while (!(await fetch(`${url}/status`).catch(() => null))) {
-      if (server.exitCode !== null)
+      if (server.exitCode !== null) {
         throw new Error(`dev server ended with exitCode=${server.exitCode}`);
+      }
       await delay(POLL_INTERVAL_MS);
     }
     return await operation(url);

@@ -21,8 +21,9 @@ export async function runWithProgress<Result>(
   }
 
   function onProgress(doneCount: number): void {
-    if (!signal.aborted)
+    if (!signal.aborted) {
       useProgressStore.setState({ progress: { title, doneCount, totalCount, cancel } });
+    }
   }
 
   onProgress(0);

@@ -66,8 +66,9 @@ it('deletes every match of the filter after "Select all", on unloaded pages too'
   renderApp(context);
   await pressControl('Draft 70', 'radio');
 
-  for (const name of ['Select forms', 'Select all', 'Delete selected', 'Delete'])
+  for (const name of ['Select forms', 'Select all', 'Delete selected', 'Delete']) {
     await pressControl(name);
+  }
 
   expect(await screen.findByText('70 forms deleted')).toBeOnTheScreen();
   expect(await context.database.read((connection) => listFormIds(connection, {}))).toEqual([

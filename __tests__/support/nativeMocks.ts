@@ -31,12 +31,14 @@ const PICKER_MODULE_NAMES = [
   'RNCMaterialDatePicker',
   'RNCMaterialTimePicker',
 ];
-for (const name of PICKER_MODULE_NAMES)
+for (const name of PICKER_MODULE_NAMES) {
   NativeModules[name] = { open: jest.fn(), dismiss: jest.fn() };
+}
 
 // Jest's CommonJS transform keeps the worklets plugin from recognizing a gesture's callbacks.
 const { error: logError } = console;
 console.error = (message, ...parameters) => {
-  if (!String(message).includes('callbacks in the gesture are worklets'))
+  if (!String(message).includes('callbacks in the gesture are worklets')) {
     logError(message, ...parameters);
+  }
 };

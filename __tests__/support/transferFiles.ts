@@ -42,8 +42,9 @@ export async function storeFormWithFiles(
   context: ServiceContext,
   { form, files } = buildFormWithFiles()
 ) {
-  for (const [path, bytes] of Object.entries(files))
+  for (const [path, bytes] of Object.entries(files)) {
     await context.documentFiles.writeFile(path, bytes);
+  }
   return storeForm(context, form);
 }
 
@@ -88,9 +89,9 @@ async function inlineFormFiles(context: ServiceContext, form: Form) {
 export async function readLibrary(context: ServiceContext) {
   const library = { templates: [], forms: [] };
   for (const { kind, id } of await context.database.read(listUserRecords)) {
-    if (kind === 'form')
+    if (kind === 'form') {
       library.forms.push(await inlineFormFiles(context, await loadForm(context, id)));
-    else library.templates.push(await inlineLogo(context, await loadTemplate(context, id)));
+    } else library.templates.push(await inlineLogo(context, await loadTemplate(context, id)));
   }
   return library;
 }

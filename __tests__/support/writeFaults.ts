@@ -43,8 +43,9 @@ async function readStateAfterRelaunch(device: DevicePorts) {
     tables[name] = await connection.query(`SELECT * FROM ${name}`);
   }
   const fileSizes = {};
-  for (const path of await listStoredFiles(device))
+  for (const path of await listStoredFiles(device)) {
     fileSizes[path] = (await device.documentFiles.readFile(path)).length;
+  }
   return { tables, fileSizes };
 }
 

@@ -27,8 +27,9 @@ export function RootLayout(): ReactElement | null {
 
   // After a font error the app continues with the system font.
   if (startup.status === 'loading' || !(areFontsLoaded || fontError)) return null;
-  if (startup.status === 'error')
+  if (startup.status === 'error') {
     return <FatalErrorScreen error={startup.error} retry={startup.retry} />;
+  }
   return (
     <ServicesContext value={startup.context}>
       <RenderErrorBoundary context={startup.context}>

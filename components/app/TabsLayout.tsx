@@ -14,8 +14,9 @@ const TABS: Tab[] = [
 function renderTabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactElement | null {
   if (
     Object.values(descriptors).some(({ options }) => options.tabBarStyle === HIDDEN_TAB_BAR_STYLE)
-  )
+  ) {
     return null;
+  }
   return (
     <TabBar
       tabs={TABS}

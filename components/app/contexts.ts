@@ -9,8 +9,9 @@ export const ServicesContext = createContext<ServiceContext | null>(null);
 
 export function useRequiredContext<Value>(context: Context<Value | null>): Value {
   const value = use(context);
-  if (value === null)
+  if (value === null) {
     throw new Error('context value is null: the component is outside its provider');
+  }
   return value;
 }
 

@@ -19,8 +19,9 @@ function getOptionAppearance(
   isMultiple: boolean,
   isSelected: boolean
 ): { icon?: IconName; style: ViewStyle } {
-  if (isMultiple)
+  if (isMultiple) {
     return { icon: isSelected ? 'checkbox' : 'square-outline', style: styles.withIcon };
+  }
   return isSelected ? { icon: 'checkmark', style: styles.withIcon } : { style: styles.withoutIcon };
 }
 
@@ -45,11 +46,11 @@ export function ChoiceInput({
   );
 
   function toggleOption(option: string): void {
-    if (isMultiple)
+    if (isMultiple) {
       onChange({
         value: options.filter((item) => (item === option ? !isSelected(item) : isSelected(item))),
       });
-    else onChange({ value: isSelected(option) && !field.required ? null : option });
+    } else onChange({ value: isSelected(option) && !field.required ? null : option });
     onLeave?.();
   }
 

@@ -20,8 +20,9 @@ function AnswerValue({ item }: { item: EvaluatedField }): ReactElement | null {
   const { locale } = useServices();
   const { field, value } = item;
   if (item.isMissing) return <StatusChip label="Missing" icon="alert-circle" tone="error" />;
-  if (field.type === 'passFail' && isPassFailValue(value))
+  if (field.type === 'passFail' && isPassFailValue(value)) {
     return <StatusChip {...PASS_FAIL_STATUSES[value]} />;
+  }
   if (item.attachments.length > 0) return null;
   return (
     <Text

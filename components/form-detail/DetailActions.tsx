@@ -23,8 +23,9 @@ export function DetailActions({ form }: { form: Form }): ReactElement {
   const [isRenaming, setIsRenaming] = useState(false);
 
   const edit = useAction('reopenForm', async () => {
-    if (form.status === 'complete')
+    if (form.status === 'complete') {
       await updateStoredForm(context, form.id, (stored) => reopenForm(context, stored));
+    }
     router.replace(`/form/${form.id}/fill`);
   });
   const share = useShareAction('shareForm', () => prepareFormFile(context, form.id));

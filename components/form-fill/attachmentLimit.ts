@@ -19,10 +19,11 @@ export async function showAttachmentLimit(session: FormSession): Promise<void> {
     message: 'Images in fields that are now hidden count too. Remove them to make room.',
     choices: [{ label: `Remove ${hiddenText}`, value: true, variant: 'danger' }],
   });
-  if (isConfirmed)
+  if (isConfirmed) {
     session.setContentWithUndo(removeAttachments(session.getForm().content, hiddenIds), {
       message: `${hiddenText} removed`,
     });
+  }
 }
 
 export async function runWithinAttachmentLimit(

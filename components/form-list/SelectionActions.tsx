@@ -33,8 +33,9 @@ export function SelectionActions({ selectedIds, onDeleted }: SelectionActionsPro
         `Delete ${countText}?`,
         "Photos, signatures and PDFs are deleted too. This can't be undone."
       ))
-    )
+    ) {
       return;
+    }
     await deleteForms(context, Array.from(selectedIds));
     onDeleted();
     showToast({ message: `${countText} deleted` });

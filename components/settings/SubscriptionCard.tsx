@@ -23,8 +23,9 @@ const BADGES = {
 function StatusRow(): ReactElement {
   const { getCurrentTime, locale } = useServices();
   const query = useLiveQuery(loadEntitlement);
-  if (query.status === 'loading')
+  if (query.status === 'loading') {
     return <ListRow icon="time-outline" tone="neutral" title="Subscription" subtitle="Checking…" />;
+  }
   if (query.status === 'error') {
     return (
       <ListRow

@@ -30,8 +30,9 @@ function buildGroup(
   isShownWhenEmpty: boolean
 ): GroupItem[] {
   const heading: GroupItem = { type: 'heading', key: title };
-  if (templates.length === 0)
+  if (templates.length === 0) {
     return isShownWhenEmpty ? [heading, { type: 'empty', key: 'empty' }] : [];
+  }
   return [
     heading,
     ...templates.map((template, index): GroupItem => ({
@@ -63,8 +64,9 @@ export function TemplateGroups({ renderRow, emptyContent }: TemplateGroupsProps)
   ];
 
   function renderItem({ item, index }: { item: GroupItem; index: number }): ReactElement {
-    if (item.type === 'heading')
+    if (item.type === 'heading') {
       return <GroupHeading title={item.key} listPosition={index === 0 ? 'first' : 'later'} />;
+    }
     if (item.type === 'empty') return <>{emptyContent}</>;
     return (
       <CardSegment isFirst={item.isFirst} isLast={item.isLast}>

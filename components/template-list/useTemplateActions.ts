@@ -43,8 +43,9 @@ export function useTemplateActions(navigationMethod: 'push' | 'replace'): Templa
       const formCount = await context.database.read((connection) =>
         countTemplateForms(connection, id)
       );
-      if (await confirmDeletion(`Delete “${name}”?`, describeUsage(formCount)))
+      if (await confirmDeletion(`Delete “${name}”?`, describeUsage(formCount))) {
         await deleteTemplate(context, id);
+      }
     }),
   };
 }

@@ -67,8 +67,9 @@ async function applyAnswer(
     ...photos.map((caption) => ({ ...address, caption, kind: 'photo' as const })),
     ...scans.map((caption) => ({ ...address, caption, kind: 'scan' as const })),
   ];
-  for (const image of images)
+  for (const image of images) {
     content = await attachSampleImage(context, { template, content }, image);
+  }
   return content;
 }
 

@@ -5,8 +5,9 @@ import { importSampleForms } from './support/sampleFiles';
 /** Deletes one form from each backup in the simulated backup directory. */
 async function deleteBackedUpForm() {
   const cache = await caches.open('external');
-  for (const request of await cache.keys())
+  for (const request of await cache.keys()) {
     if (request.url.includes('kitchen')) await cache.delete(request);
+  }
 }
 
 test('Back up and restore', async ({ app, page, captureScreen }) => {

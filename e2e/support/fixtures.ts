@@ -13,8 +13,9 @@ export const test = baseTest.extend<{ app: AppPage }>({
     );
     page.on('request', (request) => {
       const { protocol, hostname } = new URL(request.url());
-      if (protocol.startsWith('http') && hostname !== 'localhost')
+      if (protocol.startsWith('http') && hostname !== 'localhost') {
         problems.push(`request to ${hostname}`);
+      }
     });
     const app = new AppPage(page);
     await page.goto('/');

@@ -23,8 +23,9 @@ export async function waitForStableLayout(page: Page) {
   await page.evaluate(async (stableFrameCount) => {
     let frameCount = 0;
     const observer = new MutationObserver((mutations) => {
-      if (mutations.some(({ target }) => !target.parentElement?.closest('[role=progressbar]')))
+      if (mutations.some(({ target }) => !target.parentElement?.closest('[role=progressbar]'))) {
         frameCount = 0;
+      }
     });
     observer.observe(document.body, { attributes: true, childList: true, subtree: true });
     for (; frameCount < stableFrameCount; frameCount += 1) await new Promise(requestAnimationFrame);

@@ -71,7 +71,8 @@ export async function writeContentChanges(
   form: Form
 ): Promise<void> {
   if (form.content.rows !== savedForm.content.rows) await replaceRepeatingRows(connection, form);
-  if (form.content.attachments !== savedForm.content.attachments)
+  if (form.content.attachments !== savedForm.content.attachments) {
     await replaceAttachments(connection, form);
+  }
   await writeAnswerChanges(connection, savedForm, form);
 }

@@ -24,8 +24,9 @@ beforeEach(async () => {
     completeForm(environment, buildTitledForm('ÉMILE')),
     buildTitledForm("100% O'Neil"),
     boilerForm,
-  ])
+  ]) {
     await storeForm(context, form);
+  }
 });
 
 async function listTitles(filter, page = { offset: 0, limit: 10 }) {

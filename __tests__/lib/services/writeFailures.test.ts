@@ -32,8 +32,9 @@ const form = attachImage(attachImage(appendRow(buildForm(template), section), ph
 });
 
 async function createFixture(context) {
-  for (const { filePath } of form.content.attachments)
+  for (const { filePath } of form.content.attachments) {
     await context.documentFiles.writeFile(filePath, new Uint8Array(100));
+  }
   await storeForm(context, form);
   await generatePdf(context, form.id);
 }

@@ -55,12 +55,13 @@ export function SignatureControl({
     });
   }
 
-  if (isLocked)
+  if (isLocked) {
     return signature ? (
       <SignaturePreview label={label} signature={signature} />
     ) : (
       <Text color="mutedText">Not signed</Text>
     );
+  }
   return (
     <>
       {signature ? (

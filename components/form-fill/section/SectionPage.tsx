@@ -51,8 +51,9 @@ export function SectionPage({
   const [isLoaded, setIsLoaded] = useState(false);
   const scrollToItem = useEffectEvent(async (key: string) => {
     const index = items.findIndex((item) => item.key === key);
-    if (index >= 0)
+    if (index >= 0) {
       await listRef.current?.scrollToIndex({ index, viewOffset: -BAR_OVERLAP - SPACING.xxxl });
+    }
   });
   const focusTarget = useEffectEvent(() => {
     if (target?.focusKey) focusChain.focusField(target.focusKey);

@@ -31,8 +31,9 @@ function NoFieldsHint({
   sectionId,
   onOpenPanel,
 }: Pick<FieldsTabProps, 'onOpenPanel'> & { sectionId?: string }): ReactElement {
-  if (sectionId === undefined)
+  if (sectionId === undefined) {
     return <EmptyState title="No sections" message="Add a section, then add its fields." />;
+  }
   return (
     <EmptyState
       title="Already have the questions?"

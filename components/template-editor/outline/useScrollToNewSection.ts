@@ -34,8 +34,9 @@ export function useScrollToNewSection(sections: Section[]): ListProps {
       if (targetIdRef.current) listRef.current?.scrollToOffset({ offset: height, animated: false });
     },
     onViewableItemsChanged: ({ viewableItems }) => {
-      if (viewableItems.some(({ key }) => key === targetIdRef.current))
+      if (viewableItems.some(({ key }) => key === targetIdRef.current)) {
         targetIdRef.current = undefined;
+      }
     },
   };
 }

@@ -31,8 +31,9 @@ type CalculationEditorProps = {
 };
 
 function getOperandHint(operation: Calculation['operation'], sourceCount: number): string {
-  if (sourceCount === 0)
+  if (sourceCount === 0) {
     return `First add the ${operation === 'hoursBetween' ? 'time' : 'number'} fields above this one.`;
+  }
   return isAggregateOperation(operation)
     ? 'A field of another, repeating section counts with all its rows.'
     : 'Tap them in the order of the calculation.';

@@ -45,8 +45,11 @@ export function SectionForm({ session, savedSection, onDone }: SectionFormProps)
   const submit = useAction('editTemplate', async () => {
     if (!(await validate())) return;
     const editedSection = { ...section, ...buildSectionSettings(draft, locale) };
-    if (await applyEdit(session, { update: (template) => upsertSection(template, editedSection) }))
+    if (
+      await applyEdit(session, { update: (template) => upsertSection(template, editedSection) })
+    ) {
       onDone();
+    }
   });
   useSheetAction({ label: savedSection ? 'Done' : 'Add', onPress: submit.run });
 

@@ -14,8 +14,9 @@ export const useBillingState = create(
 /** Also unreachable while the simulated device is offline. */
 class BrowserBilling extends FakeBilling {
   protected override requestAccount(): FakeBillingState {
-    if (useDeviceState.getState().isOffline)
+    if (useDeviceState.getState().isOffline) {
       throw new Error('simulated store error: isOffline=true');
+    }
     return super.requestAccount();
   }
 }

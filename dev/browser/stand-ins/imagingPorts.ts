@@ -36,8 +36,9 @@ export const imagingPorts: ImagingPorts = {
       return assets?.map(({ uri }) => uri) ?? [];
     },
     async scanPages() {
-      if (useDeviceState.getState().isScannerUnavailable)
+      if (useDeviceState.getState().isScannerUnavailable) {
         throw new Error('scanner module is not installed');
+      }
       return [createSampleScanUri()];
     },
     takeCroppedPhoto: async () => [createSampleScanUri()],

@@ -54,8 +54,9 @@ export const test = appTest.extend<{ captureScreen: CaptureScreen }>({
         const path = `output/screenshots/${variant.name}/${name}.png`;
         await page.screenshot({ path, style: options?.isToastIncluded ? '' : HIDE_TOAST_CSS });
         expect.soft(await listLayoutProblems(page), path).toEqual([]);
-        if (variant.width === AXE_DISPLAY_WIDTH)
+        if (variant.width === AXE_DISPLAY_WIDTH) {
           expect.soft(await listAxeViolations(page), path).toEqual([]);
+        }
       }
       // The tour continues in the wide window, which has the simulated device's controls.
       await setFontScale(page, 1);

@@ -13,11 +13,14 @@ function overrideTextSizes(fontScale: number) {
         `main ${selector}:not([style*=ionicons]) { ${property}: calc(${size} * ${fontScale}) !important }`,
         overrides.cssRules.length
       );
-    for (const { selectorText, style } of classRules)
-      if (selectorText.startsWith('.r-') && style[property])
+    for (const { selectorText, style } of classRules) {
+      if (selectorText.startsWith('.r-') && style[property]) {
         addOverride(selectorText, style[property]);
-    for (let size = 1; size <= maxInlineSize; size += 1)
+      }
+    }
+    for (let size = 1; size <= maxInlineSize; size += 1) {
       addOverride(`[style*="${property}: ${size}px"]`, `${size}px`);
+    }
   }
   document.adoptedStyleSheets = fontScale === 1 ? [] : [overrides];
 }

@@ -17,8 +17,9 @@ export function describeSubscription(
   now: Date,
   locale: Locale
 ): SubscriptionSummary {
-  if (!entitlement?.active)
+  if (!entitlement?.active) {
     return { state: 'inactive', title: 'Free plan', detail: 'Subscribe to share your work' };
+  }
   if (isEntitlementExpired(entitlement, now)) {
     return {
       state: 'unconfirmed',

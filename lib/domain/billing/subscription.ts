@@ -38,8 +38,9 @@ export function getBillingPeriod(
   now: Date
 ): BillingPeriod {
   const trialEnd = new Date(startTimeMs + trialDayCount * millisecondsInDay);
-  if (trialDayCount > 0 && now < trialEnd)
+  if (trialDayCount > 0 && now < trialEnd) {
     return { periodType: 'trial', expiresAt: trialEnd.toISOString() };
+  }
   const monthCount = Math.max(1, differenceInCalendarMonths(now, trialEnd));
   const renewal = addMonths(trialEnd, monthCount);
   const nextRenewal = renewal > now ? renewal : addMonths(trialEnd, monthCount + 1);

@@ -48,8 +48,9 @@ export function repairRules(template: Template): { template: Template; repairs: 
   function repairCalculation(field: Field, scope: RuleScope): Field {
     if (field.type !== 'calculation') return field;
     const calculation = removeInvalidOperands(field.calculation, scope);
-    if (calculation.operandFieldIds.length === field.calculation.operandFieldIds.length)
+    if (calculation.operandFieldIds.length === field.calculation.operandFieldIds.length) {
       return field;
+    }
     repairs.push({ effect: 'operandRemoved', ownerName: field.label });
     return { ...field, calculation };
   }
@@ -68,8 +69,9 @@ export function repairRules(template: Template): { template: Template; repairs: 
   const titleSource = sources.get(template.titleFieldId ?? '');
   const titleFieldId =
     titleSource && canBeTitleSource(titleSource) ? titleSource.field.id : undefined;
-  if (titleFieldId !== template.titleFieldId)
+  if (titleFieldId !== template.titleFieldId) {
     repairs.push({ effect: 'titleFieldRemoved', ownerName: template.name });
+  }
   return { template: { ...template, sections, titleFieldId }, repairs };
 }
 

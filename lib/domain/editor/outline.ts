@@ -34,8 +34,9 @@ export function moveOutlineItem(template: Template, fromIndex: number, toIndex: 
   const movedItem = items[fromIndex];
   const targetItem = items[toIndex];
   if (!movedItem || !targetItem || fromIndex === toIndex) return template;
-  if (movedItem.type !== 'field')
+  if (movedItem.type !== 'field') {
     return moveSection(template, movedItem.sectionIndex, targetItem.sectionIndex);
+  }
 
   const precedingItems = items.toSpliced(fromIndex, 1).slice(0, toIndex);
   const { section } = precedingItems.at(-1) ?? targetItem;

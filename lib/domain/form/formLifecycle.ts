@@ -64,8 +64,9 @@ export function renameForm(environment: Environment, form: Form, title: string):
 
 export function completeForm(environment: Environment, form: Form): Form {
   const blockingCount = listBlockingFields(getEvaluation(form)).length;
-  if (blockingCount > 0)
+  if (blockingCount > 0) {
     throw new Error(`cannot complete form id=${form.id}: blockingCount=${blockingCount}`);
+  }
   const completedAt = environment.getCurrentTime().toISOString();
   return updateForm(environment, form, { status: 'complete', completedAt });
 }

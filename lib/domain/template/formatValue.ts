@@ -42,8 +42,9 @@ export function formatValue(field: Field, value: FieldValue, locale: Locale): st
   if (isValueEmpty(value)) return '';
   if (Array.isArray(value)) return value.join(', ');
   if (value === true) return 'Yes';
-  if (isNumericField(field) && typeof value === 'number')
+  if (isNumericField(field) && typeof value === 'number') {
     return formatQuantity(field, value, locale);
+  }
   if (isTemporalField(field)) return formatWallClock(String(value), field.type, locale);
   if (field.type === 'passFail' && isPassFailValue(value)) return PASS_FAIL_LABELS[value];
   return String(value);

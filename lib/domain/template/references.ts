@@ -8,8 +8,9 @@ export type FieldSource = { field: Field; section: Section };
 export function listConditionOperators(sourceField: Field): Condition['operator'][] {
   if (sourceField.type === 'heading') return [];
   if (isNumericField(sourceField)) return ['isGreaterThan', 'isLessThan', 'isAnswered', 'isEmpty'];
-  if (listConditionValues(sourceField).length > 0)
+  if (listConditionValues(sourceField).length > 0) {
     return ['isAnyOf', 'isNoneOf', 'isAnswered', 'isEmpty'];
+  }
   return ['isAnswered', 'isEmpty'];
 }
 

@@ -115,6 +115,7 @@ export function assertTemplateValid(template: Template): void {
     );
   }
   const [issue] = findTemplateIssues(template);
-  if (issue)
+  if (issue) {
     throw new AppError('templateInvalid', `invalid ${issue.path.join('.')}: ${issue.message}`);
+  }
 }

@@ -44,8 +44,9 @@ export async function findBackups(
     .filter(({ name }) => isBackupDirectoryName(name))
     .sort((first, second) => second.name.localeCompare(first.name));
   const [firstBackup, ...otherBackups] = isBackup ? [directory, ...childBackups] : childBackups;
-  if (!firstBackup)
+  if (!firstBackup) {
     throw new AppError('backupNotFound', `no backup among directoryCount=${directories.length}`);
+  }
   return [firstBackup, ...otherBackups];
 }
 

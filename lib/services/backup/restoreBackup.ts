@@ -66,8 +66,9 @@ async function restoreBundle(context: ServiceContext, bundle: Bundle): Promise<R
     return 'added';
   }
   if (areBundlesEqual(bundle, storedBundle)) return 'unchanged';
-  if (await context.database.read((connection) => hasRestoredCopy(connection, record)))
+  if (await context.database.read((connection) => hasRestoredCopy(connection, record))) {
     return 'unchanged';
+  }
   const copy = copyBundle(context, bundle);
   await storeBundle(context, copy, (connection) =>
     insertRestoredCopy(connection, record, getBundleRecord(copy).id)

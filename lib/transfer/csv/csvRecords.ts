@@ -22,8 +22,9 @@ function formatLocalInstant(instant: string): string {
 
 function toCell({ field, value, attachments }: EvaluatedField): CsvCell {
   if (field.type === 'photo') return attachments.length;
-  if (field.type === 'signature')
+  if (field.type === 'signature') {
     return attachments[0] ? formatLocalInstant(attachments[0].createdAt) : null;
+  }
   if (field.type === 'checkbox' || typeof value === 'boolean') return value ? 'Yes' : 'No';
   if (field.type === 'passFail' && isPassFailValue(value)) return PASS_FAIL_LABELS[value];
   return Array.isArray(value) ? value.join(', ') : value;
