@@ -25,6 +25,7 @@ function createScreenProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: '100%',
   projects: [
     {
       ...SHARED_CONFIG,

@@ -2,6 +2,14 @@ import { LIMITS } from '@/lib/domain/limits';
 
 import { test } from './support/fixtures';
 
+async function pickLibraryPhotos(app, fieldLabel: string, photoCount: number) {
+  const [fileChooser] = await Promise.all([
+    app.page.waitForEvent('filechooser'),
+    app.pressButton(`${fieldLabel}: Library`),
+  ]);
+  await fileChooser.setFiles(Array(photoCount).fill('assets/icons/icon.png'));
+}
+
 test('photos and signatures', async ({ app, captureScreen }) => {
   await app.startForm('Vehicle inspection');
   await app.getDeviceControl('Camera denied').check();
@@ -34,15 +42,28 @@ test('photos and signatures', async ({ app, captureScreen }) => {
 
 test('the photo limit and a missing image', async ({ app, page, captureScreen }) => {
   await app.startForm('Vehicle inspection');
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    app.pressButton('Photos: Library'),
-  ]);
-  await fileChooser.setFiles(Array(LIMITS.attachmentCount).fill('assets/icons/icon.png'));
+  await pickLibraryPhotos(app, 'Photos', LIMITS.attachmentCount);
   await captureScreen('photo-limit-dialog', 'OK');
   await app.pressButton('OK');
 
   await page.evaluate(() => caches.delete('documents'));
   await page.reload();
   await captureScreen('photo-missing', 'Image missing');
+});
+
+test('a failed camera and hidden images at the limit', async ({ app, page, captureScreen }) => {
+  await app.startForm('Vehicle inspection');
+  await app.pressButton('Next');
+  await app.getOption('Brakes', 'Fail').click();
+  await app.pressButton('Brakes: Camera');
+  await app.getControl('Simulated camera view', 'img').dispatchEvent('error');
+  await captureScreen('photo-camera-error', 'Try again');
+  await app.pressButton('Done');
+
+  await pickLibraryPhotos(app, 'Brakes', LIMITS.attachmentCount);
+  await app.pressButton('OK');
+  await app.getOption('Brakes', 'Pass').click();
+  await app.getOption('Steering', 'Fail').click();
+  await app.pressButton('Steering: Camera');
+  await captureScreen('photo-hidden-dialog', /^Remove \d+ hidden images$/);
 });

@@ -29,6 +29,14 @@ test('Back up and restore', async ({ app, page, captureScreen }) => {
   await captureScreen('backup-saved', 'Backup saved', { isToastIncluded: true });
   await app.pressButton(/^Restore from a backup/);
   await captureScreen('restore-preview', "What's missing is added");
+  const resumeRestore = await pauseDatabase(page);
+  await app.pressButton('Restore');
+  await app.pressButton('Cancel');
+  await resumeRestore();
+  await captureScreen('restore-stopped', 'Restore stopped');
+  await app.pressButton('Done');
+
+  await app.pressButton(/^Restore from a backup/);
   await app.pressButton('Restore');
   await captureScreen('restore-complete', 'Restore complete');
   await app.pressButton('Done');

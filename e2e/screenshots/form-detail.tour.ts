@@ -1,6 +1,7 @@
+import { buildForm, buildTemplate } from '../../__tests__/support/builders';
 import { failPrinter, pausePrinter } from './support/faults';
 import { test } from './support/fixtures';
-import { createSampleFile } from './support/sampleFiles';
+import { createFormFile, createSampleFile } from './support/sampleFiles';
 import { importFile } from '../support/importFile';
 
 test('Form detail and PDF preview', async ({ app, page, captureScreen }) => {
@@ -32,4 +33,22 @@ test('Form detail and PDF preview', async ({ app, page, captureScreen }) => {
   await pausePrinter(page);
   await app.pressButton('Try again');
   await captureScreen('pdf-busy', 'Making a new PDF…');
+});
+
+test('a PDF that the viewer cannot draw', async ({ app, page, captureScreen }) => {
+  await importFile(app, await createSampleFile('Timesheet'));
+  await page.evaluate(() => {
+    HTMLCanvasElement.prototype.getContext = () => {
+      throw new Error('simulated canvas failure');
+    };
+  });
+  await app.pressButton('Make PDF');
+  await captureScreen('pdf-viewer-error', 'Reload preview');
+});
+
+test('a form without fields', async ({ app, captureScreen }) => {
+  await importFile(app, await createFormFile(buildForm(buildTemplate({ fields: [] }))));
+  await captureScreen('detail-empty', 'No PDF yet');
+  await app.pressButton('Edit');
+  await captureScreen('fill-empty', 'Nothing to fill in');
 });

@@ -61,7 +61,7 @@ export const ERROR_MESSAGES: Record<ErrorCode, ErrorMessage> = {
   },
   imageUnreadable: { title: "This image can't be read", advice: 'Try another one.' },
   cameraFailed: {
-    title: "The camera didn't take the photo",
+    title: "The camera isn't responding",
     advice: 'Try again, or pick one from your library.',
   },
   printFailed: { title: "The PDF couldn't be made", advice: 'Your form is safe. Try again.' },

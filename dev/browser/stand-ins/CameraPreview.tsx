@@ -4,7 +4,7 @@ import type { CameraPreviewProps } from '@/lib/ports/views';
 
 import { createSamplePhotoUri } from '../../sampleImages';
 
-export function CameraPreview({ ref, onReady }: CameraPreviewProps): ReactElement {
+export function CameraPreview({ ref, onReady, onError }: CameraPreviewProps): ReactElement {
   const [photoCount, setPhotoCount] = useState(0);
   const uri = createSamplePhotoUri(photoCount);
 
@@ -20,6 +20,7 @@ export function CameraPreview({ ref, onReady }: CameraPreviewProps): ReactElemen
       alt="Simulated camera view"
       src={uri}
       onLoad={onReady}
+      onError={onError}
       style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' }}
     />
   );
