@@ -24,8 +24,9 @@ function createScreenProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 120_000,
-  maxWorkers: '100%',
+  // With an empty cache, the first screen test also transforms React Native.
+  testTimeout: 300_000,
+  maxWorkers: 2,
   projects: [
     {
       ...SHARED_CONFIG,

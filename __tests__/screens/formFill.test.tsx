@@ -199,6 +199,9 @@ describe('a photo field', () => {
     await pressControl('Photos: Scan');
     await pressControl('Take photo and crop');
 
+    expect(
+      await screen.findByRole('button', { name: 'Photos: Scan', busy: false })
+    ).toBeOnTheScreen();
     await expectStoredField(photos, { attachments: [{ kind: 'scan' }] });
   });
 

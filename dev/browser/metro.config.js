@@ -1,11 +1,10 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const path = require('node:path');
 const tsx = require('tsx/cjs/api');
+
+const { createMetroConfig } = require('../createMetroConfig');
 
 const { addPrintEndpoint } = tsx.require('../node/printEndpoint.ts', __filename);
 
-const config = getDefaultConfig(__dirname);
-config.watchFolders = [path.resolve(__dirname, '../..')];
+const config = createMetroConfig(__dirname);
 config.resolver.assetExts.push('wasm');
 config.server.enhanceMiddleware = addPrintEndpoint;
 

@@ -1,10 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const path = require('node:path');
+const { createMetroConfig } = require('../createMetroConfig');
 
-const releaseConfig = require('../../metro.config');
-
-const config = getDefaultConfig(__dirname);
-config.watchFolders = [path.resolve(__dirname, '../..')];
-config.transformer.getTransformOptions = releaseConfig.transformer.getTransformOptions;
-
-module.exports = config;
+module.exports = createMetroConfig(__dirname);
