@@ -1,6 +1,4 @@
 const SHARED_CONFIG = {
-  // The counterpart of `paths` in tsconfig.json. It replaces no module.
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/output'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/cleanup.ts'],
 };
@@ -31,6 +29,7 @@ module.exports = {
     {
       ...SHARED_CONFIG,
       displayName: 'node',
+      preset: 'jest-expo/node',
       testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/__tests__/(screens|adapters)/'],
     },

@@ -7,6 +7,11 @@ const releaseConfig = require('../metro.config');
 function createMetroConfig(entryDirectory) {
   const config = getDefaultConfig(entryDirectory);
   config.watchFolders = [path.resolve(entryDirectory, '../..')];
+  // Tests write images there, and each one would trigger a refresh.
+  config.resolver.blockList = [
+    config.resolver.blockList,
+    /[\\/]output[\\/](playwright|screenshots|bench)/,
+  ].flat();
   config.transformer.getTransformOptions = releaseConfig.transformer.getTransformOptions;
   return config;
 }

@@ -1,7 +1,7 @@
-import { buildForm, buildTemplate } from '../../__tests__/support/builders';
 import { failPrinter, pausePrinter } from './support/faults';
 import { test } from './support/fixtures';
 import { createFormFile, createSampleFile } from './support/sampleFiles';
+import { buildForm, buildTemplate } from '../../__tests__/support/builders';
 import { importFile } from '../support/importFile';
 
 test('Form detail and PDF preview', async ({ app, page, captureScreen }) => {

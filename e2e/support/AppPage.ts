@@ -79,7 +79,7 @@ export class AppPage {
     const baseline = y + height * 0.58;
     await mouse.move(x + 50, baseline);
     await mouse.down();
-    for (let step = 1; step <= 40; step += 1) {
+    for (let step = 1; step <= 24; step += 1) {
       await mouse.move(
         x + 50 + step * 5 + Math.sin(step * 0.8) * 14,
         baseline - (1 - Math.cos(step * 0.8)) * (36 - step * 0.7)
