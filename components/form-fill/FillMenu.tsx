@@ -16,7 +16,10 @@ export function FillMenu({ onOpenDetails }: { onOpenDetails: () => void }): Reac
   const session = useSession();
   const title = useFormSelector((form) => form.title);
   const [isRenaming, setIsRenaming] = useState(false);
-  const hasFailed = useStore(session.status, ({ failure }) => failure !== null);
+  const hasPendingWrites = useStore(
+    session.status,
+    ({ failure, pendingTaskCount }) => Boolean(failure?.hasUnsavedChanges) || pendingTaskCount > 0
+  );
   const remove = useAction('deleteForm', async () => {
     if (await deleteFormAfterConfirmation(context, session.getForm())) goBack();
   });
@@ -32,8 +35,8 @@ export function FillMenu({ onOpenDetails }: { onOpenDetails: () => void }): Reac
             label: 'Delete',
             icon: 'trash-outline',
             isDestructive: true,
-            // Leaving the screen retries a failed save, which needs the form to exist.
-            isDisabled: hasFailed,
+            // Leaving the screen completes these writes, which need the form to exist.
+            isDisabled: hasPendingWrites,
             onPress: remove.run,
           },
         ]}
