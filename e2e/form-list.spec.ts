@@ -24,16 +24,22 @@ test('a swipe to the left deletes a form after confirmation', async ({ app, page
   await expect(app.getText(/^Van \d+ · /)).toHaveText([/^Van 7/]);
 });
 
-test('selected forms are shared as one PDF and as CSV, oldest first', async ({ app }) => {
-  await startTrial(app);
-  await app.getControl(/^Van 12/).click({ delay: 700 });
-  await app.getControl(/^Van 7/, 'checkbox').click();
+test.describe('with both forms selected', () => {
+  test.beforeEach(async ({ app }) => {
+    await startTrial(app);
+    await app.getControl(/^Van 12/).click({ delay: 700 });
+    await app.getControl(/^Van 7/, 'checkbox').click();
+  });
 
-  const pdf = await captureSharedFile(app, () => app.pressButton('Share as one PDF'));
-  const csv = await captureSharedFile(app, () => app.pressButton('Share as CSV'));
+  test('the combined PDF has the oldest form first', async ({ app }) => {
+    const { bytes } = await captureSharedFile(app, () => app.pressButton('Share as one PDF'));
 
-  expect((await readPdfPages(pdf.bytes)).map(({ text }) => text).join(' ')).toMatch(
-    /Van 7.*Van 12/
-  );
-  expect(Buffer.from(csv.bytes).toString()).toMatch(/\r\n"Van 7.*\r\n"Van 12/);
+    expect((await readPdfPages(bytes)).map(({ text }) => text).join(' ')).toMatch(/Van 7.*Van 12/);
+  });
+
+  test('the CSV has the oldest form first', async ({ app }) => {
+    const { bytes } = await captureSharedFile(app, () => app.pressButton('Share as CSV'));
+
+    expect(Buffer.from(bytes).toString()).toMatch(/\r\n"Van 7.*\r\n"Van 12/);
+  });
 });
